@@ -1,0 +1,7 @@
+module.exports = {
+  arrowParens: 'avoid',
+  printWidth: 100,
+  semi: false,
+  singleQuote: true,
+  trailingComma: 'none'
+}

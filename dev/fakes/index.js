@@ -1,0 +1,28 @@
+import { createFakeArchiver } from './fakeArchiver'
+import { createFakeDb } from './fakeDb'
+import { createFakeDocumentPicker } from './fakeDocumentPicker'
+import { createFakeFiles } from './fakeFiles'
+import { createFakeForegroundService } from './fakeForegroundService'
+import { createFakeKeyValueStorage } from './fakeKeyValueStorage'
+import { createFakePermissions } from './fakePermissions'
+import { createFakePlayer } from './fakePlayer'
+import { createFakeRecorder } from './fakeRecorder'
+import { createFakeSharer } from './fakeSharer'
+
+/** Creates the services of one process on a simulated device. */
+export function createFakeServices(device) {
+  return {
+    archiver: createFakeArchiver(device),
+    datePicker: { openDialog: async () => device.dateDialogResults.shift() ?? null },
+    db: createFakeDb(device),
+    documentPicker: createFakeDocumentPicker(device),
+    files: createFakeFiles(device),
+    foregroundService: createFakeForegroundService(device),
+    keyValueStorage: createFakeKeyValueStorage(device),
+    locale: device.locale,
+    permissions: createFakePermissions(device),
+    player: createFakePlayer(device),
+    recorder: createFakeRecorder(device),
+    sharer: createFakeSharer(device)
+  }
+}

@@ -1,0 +1,2 @@
+export * from './captureRuntime'
+export * from './captureSlice'

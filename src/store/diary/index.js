@@ -1,0 +1,2 @@
+export * from './actions/saveDiarySetting'
+export * from './diaryApi'

@@ -1,0 +1,2 @@
+export * from './actions/launchApp'
+export * from './launchSlice'

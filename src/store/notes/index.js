@@ -1,0 +1,2 @@
+export * from './actions/saveNote'
+export * from './noteDraftSlice'

@@ -1,0 +1,4 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const recordingsSlice = createSlice({ name: 'recordings', initialState: {}, reducers: {} })
+export const recoverRecordings = () => async () => {}

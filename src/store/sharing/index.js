@@ -1,0 +1,3 @@
+export * from './actions/openShareSheet'
+export * from './shareableAudio'
+export * from './shareDirectories'

@@ -1,0 +1,1 @@
+// Replaces each native library with its mock for the current platform.

@@ -1,0 +1,2 @@
+import './setUpUiLibraries'
+import '../mocks/registerMocks'
