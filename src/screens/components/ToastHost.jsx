@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native'
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { dismissToast, selectVisibleToast } from '../../store/toasts'
+import { useStyles } from '../../styles'
+import { Toast } from '../../ui'
+
+const TOAST_TIMEOUT_MS = 8000
+
+/** Shows the store's current toast. Only the focused screen mounts one. */
+export function ToastHost() {
+  const { t } = useTranslation()
+  const styles = useStyles(createStyles)
+  const dispatch = useDispatch()
+  const navigation = useNavigation()
+  const toast = useSelector(selectVisibleToast)
+
+  useEffect(() => {
+    if (!toast) return
+    AccessibilityInfo.announceForAccessibility(t(toast.messageKey, toast.values))
+    if (toast.isPersistent) return
+    const timer = setTimeout(() => dispatch(dismissToast(toast.id)), TOAST_TIMEOUT_MS)
+    return () => clearTimeout(timer)
+  }, [dispatch, t, toast])
+
+  if (!toast) return null
+
+  const handleDismiss = () => dispatch(dismissToast(toast.id))
+
+  function handleAction() {
+    handleDismiss()
+    navigation.navigate(toast.action.screen, toast.action.params)
+  }
+
+  return (
+    <View style={styles.root}>
+      <Toast
+        message={t(toast.messageKey, toast.values)}
+        action={toast.action && { label: t(toast.action.labelKey), onPress: handleAction }}
+        onDismiss={handleDismiss}
+      />
+    </View>
+  )
+}
+
+function createStyles({ screenMargin, spacing }) {
+  return {
+    root: { position: 'absolute', left: screenMargin, right: screenMargin, bottom: spacing(1) }
+  }
+}

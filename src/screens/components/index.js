@@ -1,0 +1,7 @@
+export * from './EntryRow'
+export * from './Screen'
+export * from './openTab'
+export * from './useDiscardPrompt'
+export * from './useIsAppActive'
+export * from './useLevelSample'
+export * from './useToday'

@@ -1,0 +1,7 @@
+export { ThemeProvider, useTheme } from 'react-native-paper'
+
+export * from './levelColors'
+export * from './theme'
+export * from './typography'
+export * from './useIsCramped'
+export * from './useStyles'

@@ -1,0 +1,17 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static'
+
+import { useTheme } from '../styles'
+
+/** A decorative Material Design icon. `color` is a key of the theme's colours. */
+export function Icon({ name, size = 24, color = 'text', style }) {
+  const { colors } = useTheme()
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={[{ lineHeight: size }, style]}
+    />
+  )
+}

@@ -1,0 +1,77 @@
+import { useState } from 'react'
+import { TextInput, View } from 'react-native'
+
+import { TEXT_VARIANTS, useStyles, useTheme } from '../styles'
+import { FieldError } from './FieldError'
+import { Text } from './Text'
+
+/** An outlined input with its label inside. `counter` is shown opposite the label. */
+export function TextField({ label, counter, error, multiline, onBlur, ...props }) {
+  const styles = useStyles(createStyles)
+  const { colors, colorScheme } = useTheme()
+  const [isFocused, setIsFocused] = useState(false)
+
+  function handleBlur() {
+    setIsFocused(false)
+    onBlur?.()
+  }
+
+  return (
+    <View style={styles.root}>
+      <View style={[styles.frame, isFocused && styles.focused, error && styles.invalid]}>
+        <View style={styles.labelRow}>
+          <Text aria-hidden variant="label" color="secondaryText" style={styles.label}>
+            {label}
+          </Text>
+          {Boolean(counter) && (
+            <Text variant="label" color={error ? 'error' : 'secondaryText'}>
+              {counter}
+            </Text>
+          )}
+        </View>
+        <TextInput
+          aria-label={label}
+          multiline={multiline}
+          keyboardAppearance={colorScheme}
+          placeholderTextColor={colors.secondaryText}
+          cursorColor={colors.primary}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[styles.input, multiline && styles.multiline]}
+          {...props}
+        />
+      </View>
+      <FieldError message={error} />
+    </View>
+  )
+}
+
+function createStyles({ colors, radii, spacing, touchTargetSize }) {
+  return {
+    root: { gap: spacing(0.5) },
+    frame: { borderWidth: 1, borderColor: colors.outline, borderRadius: radii.field },
+    focused: { borderColor: colors.primary },
+    invalid: { borderColor: colors.error },
+    // The input's box extends under the label, to keep its touch target large.
+    labelRow: {
+      flexDirection: 'row',
+      gap: spacing(1),
+      marginBottom: -spacing(1.5),
+      paddingTop: spacing(1.25),
+      paddingHorizontal: spacing(1.75)
+    },
+    label: { flex: 1 },
+    input: {
+      ...TEXT_VARIANTS.body,
+      minHeight: touchTargetSize,
+      paddingTop: spacing(1.75),
+      paddingBottom: spacing(1.25),
+      paddingHorizontal: spacing(1.75),
+      color: colors.text,
+      outlineWidth: 0,
+      outlineStyle: 'solid'
+    },
+    // Longer text scrolls inside the field, so the field always fits above the keyboard.
+    multiline: { minHeight: 68, maxHeight: 160, textAlignVertical: 'top' }
+  }
+}
