@@ -1,2 +1,7 @@
+export * from './actions/meter'
+export * from './actions/microphonePermission'
+export * from './actions/setAutoStop'
+export * from './actions/startRecording'
+export * from './actions/stopRecording'
 export * from './captureRuntime'
 export * from './captureSlice'

@@ -1,4 +1,9 @@
-import { createSlice } from '@reduxjs/toolkit'
-
-export const recordingsSlice = createSlice({ name: 'recordings', initialState: {}, reducers: {} })
-export const recoverRecordings = () => async () => {}
+export * from './actions/checkAudioFile'
+export * from './actions/deleteEntry'
+export * from './actions/finalizeRecording'
+export * from './actions/recoverRecordings'
+export * from './actions/resumePendingWork'
+export * from './audioFiles'
+export * from './recordingRows'
+export * from './recordingsSlice'
+export * from './recordingToasts'
