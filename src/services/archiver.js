@@ -11,13 +11,12 @@ import {
 
 import { CodedError, throwIfAborted } from '../tools/errors'
 import { createFiles } from './files'
+import { isStorageFull } from './freeSpace'
 
 // The library compares every entry with every selected path, so a selection must stay small.
 const MAX_SELECTION_SIZE = 256
 // Android names the errno. iOS has one message for any failed write of an extracted file.
 const STORAGE_FULL_MESSAGE = /ENOSPC|failed to write extracted file/
-// iOS gives no cause for a failed zip. Less free space than this after one means a full disk.
-const STORAGE_FULL_FREE_BYTES = 1_000_000
 
 /**
  * Runs a library call, which `signal` cancels. The library's own `signal` option rejects while
@@ -111,7 +110,8 @@ export function createArchiver() {
       const startOperation = () => zip(sourcePaths, targetPath, NO_COMPRESSION)
       await runOperation(startOperation, { onProgress: countEvent, signal })
     } catch (error) {
-      const isDiskFull = (await files.getFreeBytes()) < STORAGE_FULL_FREE_BYTES
+      // iOS gives no cause for a failed zip.
+      const isDiskFull = await isStorageFull()
       await files.remove(targetPath)
       if (error.code !== 'archiveError' || !isDiskFull) throw error
       throw new CodedError('storageFull', `No space for ${targetPath}`, { cause: error })

@@ -1,3 +1,7 @@
-import { createSlice } from '@reduxjs/toolkit'
-
-export const backupSlice = createSlice({ name: 'backup', initialState: {}, reducers: {} })
+export * from './actions/applyRestore'
+export * from './actions/createBackup'
+export * from './actions/deliverBackup'
+export * from './actions/prepareRestore'
+export * from './actions/removeBackupLeftovers'
+export * from './backupApi'
+export * from './backupSlice'

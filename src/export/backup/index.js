@@ -1,0 +1,4 @@
+export * from './archiveLayout'
+export * from './limits'
+export * from './manifest'
+export * from './mergePlan'

@@ -1,0 +1,100 @@
+// A manifest is the contents of diary.json: `{ createdAt, settings, recordings, notes, files }`.
+import { CodedError } from '../../tools/errors'
+import { getLocalDate } from '../../tools/timestamps'
+import { checkEntryCount } from './limits'
+import { FORMAT_NAME, FORMAT_VERSION, manifestSchema } from './manifestSchema'
+
+export const MANIFEST_FILE_NAME = 'diary.json'
+
+const ROWS_PER_CHUNK = 500
+
+const listWrittenEntries = notes => notes.filter(note => note?.recordingId === null)
+
+export const countEntries = ({ recordings, notes }) =>
+  recordings.length + listWrittenEntries(notes).length
+
+/** Yields diary.json as consecutive byte chunks, with one row on each line. */
+export function* encodeManifest({ createdAt, settings, recordings, notes, files }) {
+  const encoder = new TextEncoder()
+  const sections = {
+    settings,
+    // Both omitted columns are derived from `startedAt`.
+    recordings: recordings.map(({ startedAtMs, localDate, ...recording }) => recording),
+    notes,
+    files
+  }
+
+  yield encoder.encode(
+    `{\n"format": "${FORMAT_NAME}",\n"version": ${FORMAT_VERSION},\n"createdAt": "${createdAt}"`
+  )
+  for (const [name, rows] of Object.entries(sections)) {
+    yield encoder.encode(`,\n"${name}": [`)
+    for (let index = 0; index < rows.length; index += ROWS_PER_CHUNK) {
+      const lines = rows.slice(index, index + ROWS_PER_CHUNK).map(row => `\n${JSON.stringify(row)}`)
+      yield encoder.encode(`${index > 0 ? ',' : ''}${lines.join(',')}`)
+    }
+    yield encoder.encode('\n]')
+  }
+  yield encoder.encode('\n}\n')
+}
+
+function parseJson(bytes) {
+  try {
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes))
+  } catch (error) {
+    throw new CodedError('unreadableManifest', 'diary.json is not UTF-8 JSON', { cause: error })
+  }
+}
+
+function createValidationError({ path, message }) {
+  const [section, index, field] = path
+  const errorMessage = `diary.json is invalid at ${path.join('.')}: ${message}`
+  if (index === undefined) {
+    return new CodedError('invalidSection', errorMessage, { details: { section } })
+  }
+  return new CodedError(field === 'fileName' ? 'invalidFileName' : 'invalidRow', errorMessage, {
+    details: { section, rowNumber: index + 1 }
+  })
+}
+
+/** Returns the validated manifest in the bytes of diary.json, or throws a CodedError. */
+export function decodeManifest(bytes) {
+  const json = parseJson(bytes)
+  if (json?.format !== FORMAT_NAME) {
+    throw new CodedError('notBackup', `The format of diary.json is not ${FORMAT_NAME}`)
+  }
+  if (json.version > FORMAT_VERSION) {
+    throw new CodedError('newerVersion', `version ${json.version} exceeds ${FORMAT_VERSION}`)
+  }
+  if (Array.isArray(json.recordings) && Array.isArray(json.notes)) {
+    checkEntryCount(countEntries(json))
+  }
+
+  const { data, error } = manifestSchema.safeParse(json)
+  if (error) throw createValidationError(error.issues[0])
+
+  const { format, version, ...manifest } = data
+  for (const recording of manifest.recordings) {
+    recording.startedAtMs = Date.parse(recording.startedAt)
+    recording.localDate = getLocalDate(recording.startedAt)
+  }
+  return manifest
+}
+
+/** `fromDate` and `toDate` are undefined for a diary without entries. */
+export function summarizeManifest({ createdAt, recordings, notes, files }) {
+  const writtenEntries = listWrittenEntries(notes)
+  const dates = new Set([
+    ...recordings.map(recording => recording.localDate),
+    ...writtenEntries.map(note => getLocalDate(note.noiseStart))
+  ])
+  const sortedDates = [...dates].sort()
+  return {
+    createdAt,
+    recordingCount: recordings.length,
+    writtenEntryCount: writtenEntries.length,
+    audioBytes: files.reduce((sum, file) => sum + file.sizeBytes, 0),
+    fromDate: sortedDates[0],
+    toDate: sortedDates.at(-1)
+  }
+}
