@@ -4,7 +4,7 @@ const AAC_SAMPLES_PER_FRAME = 1024
 // The average frame size at 128 kbit/s.
 const ADTS_FRAME_BYTES = 372
 // One silent AAC-LC mono frame.
-const SILENT_AAC_PAYLOAD = [0x00, 0xc8, 0x00, 0x80, 0x23, 0x80]
+export const SILENT_AAC_PAYLOAD = [0x00, 0xc8, 0x00, 0x80, 0x23, 0x80]
 
 export const WAV_HEADER_BYTES = 44
 

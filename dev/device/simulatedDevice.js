@@ -23,6 +23,10 @@ export function createSimulatedDevice({ database, readAsset, disk = createMemory
       supportsAdts: true,
       // The level of each consecutive 100 ms window since the capture started.
       getDbfs: () => -60,
+      // If set, returns the PCM of each window for the meter and WAV, in place of `getDbfs`.
+      getPcmBytes: null,
+      // If set, replaces the ADTS frame size. The minimum, 13, keeps a long recording small.
+      adtsFrameBytes: undefined,
       // While capturing: `{ fileName, interrupt(reason), release() }`. The idle meter's `fileName`
       // is null.
       capture: null
@@ -32,6 +36,8 @@ export function createSimulatedDevice({ database, readAsset, disk = createMemory
     playback: null,
     // While running: `{ title, pressStop() }`.
     foregroundService: null,
+    // Android's notification permission, with the same values as the microphone's.
+    notifications: { permission: 'undetermined', promptResult: 'granted' },
     // One `{ paths, message, subject }` for each opening of the share sheet.
     shareRequests: [],
     // The results of the next date dialogs: a Date, or null to dismiss one.

@@ -3,7 +3,7 @@ import { CodedError } from '../../src/tools/errors'
 /**
  * The device's database file, on sql.js. `SQL` is the initialised sql.js module, and `bytes` an
  * earlier export. `onCommit()` fires after each write that is not part of an open transaction.
- * Assign `isUnavailable` to make opening fail.
+ * Assign `isUnavailable` to make opening fail. `PRAGMA max_page_count` simulates a full disk.
  */
 export function createSqliteStorage({ SQL, bytes, onCommit = () => {} }) {
   const database = new SQL.Database(bytes)
@@ -13,13 +13,19 @@ export function createSqliteStorage({ SQL, bytes, onCommit = () => {} }) {
     if (parameters.some(value => value instanceof Date)) {
       throw new TypeError('A Date is not a valid SQL parameter')
     }
-    const statement = database.prepare(sql, parameters)
+    let statement
     try {
+      statement = database.prepare(sql, parameters)
       const rows = []
       while (statement.step()) rows.push(statement.getAsObject())
       return rows
+    } catch (cause) {
+      // sql.js throws a string for a parameter that it cannot bind.
+      const message = cause.message ?? cause
+      const code = message === 'database or disk is full' ? 'storageFull' : 'databaseError'
+      throw new CodedError(code, message, { cause })
     } finally {
-      statement.free()
+      statement?.free()
     }
   }
 

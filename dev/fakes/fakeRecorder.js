@@ -1,62 +1,23 @@
 import { createEmitter } from '../../src/tools/emitter'
 import { CodedError } from '../../src/tools/errors'
-import {
-  WAV_HEADER_BYTES,
-  countAdtsFrames,
-  createAdtsFrames,
-  createPcmBytes,
-  createWavHeader
-} from '../device/audioBytes'
 import { DOCUMENT_DIRECTORY } from '../device/memoryDisk'
+import { startMicrophoneCapture } from '../device/microphoneCapture'
 
-const SAMPLE_INTERVAL_MS = 100
-
-export function createFakeRecorder({ disk, microphone }) {
+export function createFakeRecorder(device) {
+  const { microphone } = device
   const levelEmitter = createEmitter()
   const interruptionEmitter = createEmitter()
 
-  function appendAudio({ path, format, dbfs, elapsedMs }) {
-    if (format === 'WAV') {
-      disk.append(path, createPcmBytes({ durationMs: SAMPLE_INTERVAL_MS, dbfs }))
-      disk.writeAt(path, 0, createWavHeader(disk.stat(path).sizeBytes - WAV_HEADER_BYTES))
-    } else {
-      const frameCount =
-        countAdtsFrames(elapsedMs) - countAdtsFrames(elapsedMs - SAMPLE_INTERVAL_MS)
-      disk.append(path, createAdtsFrames(frameCount))
-    }
-  }
-
-  function startCapture({ fileName = null, format } = {}) {
-    if (microphone.permission !== 'granted' || !microphone.isAvailable) {
-      throw new CodedError('recorderUnavailable', 'The microphone cannot be opened')
-    }
-    const path = fileName && `${DOCUMENT_DIRECTORY}/${fileName}`
-    if (path) disk.write(path, format === 'WAV' ? createWavHeader(0) : new Uint8Array(0))
-
-    let sampleIndex = 0
-    const timer = setInterval(() => {
-      const dbfs = microphone.getDbfs(sampleIndex++)
-      const elapsedMs = sampleIndex * SAMPLE_INTERVAL_MS
-      try {
-        if (path) appendAudio({ path, format, dbfs, elapsedMs })
-      } catch {
-        interrupt('storageFull')
-        return
+  function startCapture({ path = null, format } = {}) {
+    const capture = startMicrophoneCapture(device, {
+      path,
+      format,
+      onWindow: ({ dbfs, elapsedMs }) => levelEmitter.emit({ dbfs, elapsedMs }),
+      async onInterrupt(reason) {
+        await capture.close()
+        interruptionEmitter.emit({ reason })
       }
-      levelEmitter.emit({ dbfs, elapsedMs })
-    }, SAMPLE_INTERVAL_MS)
-
-    function release() {
-      clearInterval(timer)
-      microphone.capture = null
-    }
-
-    function interrupt(reason) {
-      release()
-      interruptionEmitter.emit({ reason })
-    }
-
-    microphone.capture = { fileName, interrupt, release }
+    })
   }
 
   const isRecording = () => Boolean(microphone.capture?.fileName)
@@ -76,11 +37,11 @@ export function createFakeRecorder({ disk, microphone }) {
     async startRecording({ fileName, format }) {
       if (isRecording()) throw new CodedError('recorderBusy', 'A recording is in progress')
       microphone.capture?.release()
-      startCapture({ fileName, format })
+      startCapture({ path: `${DOCUMENT_DIRECTORY}/${fileName}`, format })
     },
 
     async stopRecording() {
-      if (isRecording()) microphone.capture.release()
+      if (isRecording()) await microphone.capture.close()
     }
   }
 }

@@ -1,9 +1,10 @@
 export function createFakeSharer(device) {
   return {
-    share({ paths = [], message, subject }) {
+    async share({ paths = [], message, subject }) {
+      if (paths.length === 0 && !message) throw new RangeError('paths and message are both empty')
       device.shareRequests.push({ paths, message, subject })
       // As on Android, the promise may never settle.
-      return new Promise(() => {})
+      await new Promise(() => {})
     }
   }
 }

@@ -1,4 +1,5 @@
 import { createFakeArchiver } from './fakeArchiver'
+import { createFakeDatePicker } from './fakeDatePicker'
 import { createFakeDb } from './fakeDb'
 import { createFakeDocumentPicker } from './fakeDocumentPicker'
 import { createFakeFiles } from './fakeFiles'
@@ -13,7 +14,7 @@ import { createFakeSharer } from './fakeSharer'
 export function createFakeServices(device) {
   return {
     archiver: createFakeArchiver(device),
-    datePicker: { openDialog: async () => device.dateDialogResults.shift() ?? null },
+    datePicker: createFakeDatePicker(device),
     db: createFakeDb(device),
     documentPicker: createFakeDocumentPicker(device),
     files: createFakeFiles(device),

@@ -1,0 +1,3 @@
+export function createFakeDatePicker(device) {
+  return { openDialog: async () => device.dateDialogResults.shift() ?? null }
+}

@@ -1,0 +1,6 @@
+import { createFakeKeyValueStorage } from '../../dev/fakes/fakeKeyValueStorage'
+import { getMockDevice } from './mockDevice'
+
+export function createAsyncStorage() {
+  return createFakeKeyValueStorage(getMockDevice())
+}
