@@ -1,11 +1,13 @@
-// Reads and writes ZIP archives in memory, for the fake archiver and the library mock. It has no
-// Zip64 support, so an archive must be under 4 GB.
+// Reads and writes ZIP archives in memory, for the fake archiver and the library mock. An archive
+// must be under 4 GB, so only the low 32 bits of a Zip64 value are read.
 import { crc32 } from '@exodus/bytes/crc.js'
 import { inflateSync, strFromU8, zipSync } from 'fflate'
 
 const CENTRAL_HEADER_SIGNATURE = 0x02014b50
 const END_RECORD_SIGNATURE = 0x06054b50
 const END_RECORD_BYTES = 22
+const ZIP64_MARKER = 0xffffffff
+const ZIP64_EXTRA_ID = 1
 const STORED_METHOD = 0
 
 const createView = bytes => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength)
@@ -15,11 +17,28 @@ export const createZipBytes = entries => zipSync(Object.fromEntries(entries), { 
 
 function findCentralDirectory(view) {
   for (let offset = view.byteLength - END_RECORD_BYTES; offset >= 0; offset--) {
-    if (view.getUint32(offset, true) === END_RECORD_SIGNATURE) {
-      return view.getUint32(offset + 16, true)
-    }
+    if (view.getUint32(offset, true) !== END_RECORD_SIGNATURE) continue
+    const directoryOffset = view.getUint32(offset + 16, true)
+    // The Zip64 end record ends with the offset, and its 20-byte locator follows it.
+    return directoryOffset === ZIP64_MARKER ? view.getUint32(offset - 28, true) : directoryOffset
   }
   throw new Error('The archive has no end of central directory record')
+}
+
+function findZip64Values(view, extraOffset) {
+  if (view.getUint16(extraOffset, true) === ZIP64_EXTRA_ID) return extraOffset + 4
+  return findZip64Values(view, extraOffset + 4 + view.getUint16(extraOffset + 2, true))
+}
+
+/** Reads the three fields of a central header whose values can be in its Zip64 extra field. */
+function readEntryExtent(view, offset, extraOffset) {
+  let zip64Count = 0
+  const readField = fieldOffset => {
+    const value = view.getUint32(offset + fieldOffset, true)
+    if (value !== ZIP64_MARKER) return value
+    return view.getUint32(findZip64Values(view, extraOffset) + 8 * zip64Count++, true)
+  }
+  return { size: readField(24), compressedSize: readField(20), headerOffset: readField(42) }
 }
 
 /** Throws if `archiveBytes` has no central directory. */
@@ -36,9 +55,7 @@ export function listZipEntries(archiveBytes) {
       isEncrypted: (view.getUint16(offset + 8, true) & 1) === 1,
       method: view.getUint16(offset + 10, true),
       checksum: view.getUint32(offset + 16, true),
-      compressedSize: view.getUint32(offset + 20, true),
-      size: view.getUint32(offset + 24, true),
-      headerOffset: view.getUint32(offset + 42, true)
+      ...readEntryExtent(view, offset, nameEnd)
     })
     offset = nameEnd + view.getUint16(offset + 30, true) + view.getUint16(offset + 32, true)
   }

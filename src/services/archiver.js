@@ -24,6 +24,7 @@ const STORAGE_FULL_MESSAGE = /ENOSPC|failed to write extracted file/
  */
 async function runOperation(startOperation, { onProgress, signal }) {
   throwIfAborted(signal)
+  // The library also emits 0 after a failure.
   const subscription = subscribe(({ progress }) => progress > 0 && onProgress?.(progress))
   signal?.addEventListener('abort', cancel)
   try {
@@ -101,14 +102,9 @@ export function createArchiver() {
   const enqueue = pLimit(1)
 
   async function zipFiles({ sourcePaths, targetPath, onProgress, signal }) {
-    // Android adds to an existing archive.
-    await files.remove(targetPath)
-    // Each file emits one event, whose own value is always 1 on Android.
-    let eventCount = 0
-    const countEvent = () => onProgress?.(Math.min(1, ++eventCount / sourcePaths.length))
     try {
       const startOperation = () => zip(sourcePaths, targetPath, NO_COMPRESSION)
-      await runOperation(startOperation, { onProgress: countEvent, signal })
+      await runOperation(startOperation, { onProgress, signal })
     } catch (error) {
       // iOS gives no cause for a failed zip.
       const isDiskFull = await isStorageFull()

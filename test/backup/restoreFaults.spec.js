@@ -13,7 +13,7 @@ import {
   restore,
   snapshotDiary
 } from './backupHarness'
-import { buildDiary, buildNote, buildRecording } from './diaryRows'
+import { buildDiary, buildNote, buildRecording, buildWrittenEntry } from './diaryRows'
 
 // One recording takes a file name of the backup, and one needs its audio back.
 const LOCAL_DIARY = {
@@ -110,6 +110,16 @@ describe('a restore that is cut short', () => {
     })
     const before = snapshotDiary(phone)
     expect((await restore(phone, archive)).error.code).toBe('storageFull')
+    expect(snapshotDiary(phone)).toEqual(before)
+  })
+
+  it('changes nothing when the database cannot grow', async () => {
+    const notes = Array.from({ length: 200 }, (_, index) => buildWrittenEntry(index))
+    const largeArchive = await createArchive({ notes })
+    const phone = await createPhone(LOCAL_DIARY)
+    const before = snapshotDiary(phone)
+    phone.device.database.execute('PRAGMA max_page_count = 1')
+    expect((await restore(phone, largeArchive)).error.code).toBe('storageFull')
     expect(snapshotDiary(phone)).toEqual(before)
   })
 
