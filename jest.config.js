@@ -12,6 +12,16 @@ const UNTRANSPILED_PACKAGES = [
   'react-error-boundary',
   'standard-navigation',
   'immer',
+  'pdfkit',
+  'fontkit',
+  'linebreak',
+  'restructure',
+  'png-js',
+  'unicode-properties',
+  'unicode-trie',
+  'dfa',
+  'brotli',
+  'fflate',
   'mediabunny',
   'nanoid'
 ]
