@@ -1,0 +1,6 @@
+module.exports = {
+  dependencies: {
+    // Only Android needs a foreground service.
+    '@notifee/react-native': { platforms: { ios: null } }
+  }
+}
