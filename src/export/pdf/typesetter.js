@@ -1,0 +1,92 @@
+import { LineWrapper } from 'pdfkit'
+
+import { FONTS } from './pdfStyles'
+import { splitEmojiRuns, toPrintableText } from './printableText'
+
+// Noto Emoji's glyphs are larger than text of the same size.
+const EMOJI_SCALE = 0.9
+// Half of Roboto's cap height in ems, which centres capitals in their line.
+const BASELINE_OFFSET_EM = 0.355
+
+/** pdfkit's line breaking, with widths that allow for a second font. */
+class MixedFontLineWrapper extends LineWrapper {
+  constructor(document, options, measureWord) {
+    super(document, options)
+    this.wordWidth = measureWord
+  }
+}
+
+/**
+ * Measures, wraps and draws text in a style of TEXT_STYLES, switching fonts for emoji. A line is
+ * `{ text, style }`, and may have `lead`, another line that is drawn before it on the same row.
+ */
+export function createTypesetter(document, selectColor) {
+  function selectFont(style, runIndex) {
+    if (runIndex % 2 === 0) return document.font(style.font, style.size)
+    return document.font(FONTS.emoji, style.size * EMOJI_SCALE)
+  }
+
+  function measureText(text, style) {
+    return splitEmojiRuns(text).reduce(
+      (width, run, index) => width + selectFont(style, index).widthOfString(run),
+      0
+    )
+  }
+
+  function wrapParagraph(paragraph, style, width, indent) {
+    if (measureText(paragraph, style) <= width - indent) return [{ text: paragraph, style }]
+
+    const lines = []
+    const options = { width, indent, height: Infinity }
+    const wrapper = new MixedFontLineWrapper(document, options, word => measureText(word, style))
+    wrapper.on('line', text => lines.push({ text: text.trimEnd(), style }))
+    wrapper.wrap(paragraph, options)
+    return lines
+  }
+
+  /** Returns the lines of any `text`, including the user's. Empty text has none. */
+  function wrapText(text, style, width) {
+    if (!text) return []
+    return toPrintableText(text)
+      .split('\n')
+      .flatMap(paragraph => wrapParagraph(paragraph, style, width, 0))
+  }
+
+  /** Returns the lines of one paragraph of the app's own `text`, which follows the line `lead`. */
+  function wrapTextAfter(lead, text, style, width) {
+    const indent = measureText(lead.text, lead.style)
+    const [firstLine, ...otherLines] = wrapParagraph(text, style, width, indent)
+    return [{ ...firstLine, lead }, ...otherLines]
+  }
+
+  /** Draws printable `text` on the one line whose top is `y`. */
+  function drawText(text, style, x, y) {
+    const baselineY = y + Math.round(style.lineHeight / 2 + style.size * BASELINE_OFFSET_EM)
+    selectColor(style.color)
+    document.x = x
+    splitEmojiRuns(text).forEach((run, index) => {
+      if (!run) return
+      selectFont(style, index).text(run, document.x, baselineY, {
+        lineBreak: false,
+        baseline: 'alphabetic'
+      })
+    })
+  }
+
+  function drawRightAlignedText(text, style, right, y) {
+    drawText(text, style, right - measureText(text, style), y)
+  }
+
+  function drawLines(lines, x, top) {
+    let y = top
+    for (const { text, style, lead } of lines) {
+      if (lead) drawText(lead.text, lead.style, x, y)
+      drawText(text, style, lead ? document.x : x, y)
+      y += style.lineHeight
+    }
+  }
+
+  return { measureText, wrapText, wrapTextAfter, drawText, drawRightAlignedText, drawLines }
+}
+
+export const measureLines = lines => lines.reduce((sum, line) => sum + line.style.lineHeight, 0)

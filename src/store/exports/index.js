@@ -1,0 +1,2 @@
+export * from './actions/exportDiary'
+export * from './exportsApi'
