@@ -19,3 +19,25 @@ export function hasNoteChoices({ noiseType, room, loudness, effectTags }) {
 export function hasNoteContent(values) {
   return hasNoteChoices(values) || `${values.description}${values.effect}`.trim() !== ''
 }
+
+export function pickNoteChoices({ noiseType, room, loudness, effectTags }) {
+  return { noiseType, room, loudness, effectTags }
+}
+
+/** The time at which `recording` ended, or null if there is none or it is still in progress. */
+export function getRecordingEnd(recording) {
+  return recording && recording.status !== 'recording' ? recording.endedAt : null
+}
+
+/** The values that the Note sheet opens with. `defaultStart` applies when there is no recording. */
+export function getInitialNoteValues({ note, recording, defaultStart }) {
+  const { noiseStart, noiseEnd, isOngoing, description, effect } = note ?? EMPTY_NOTE_VALUES
+  return {
+    ...pickNoteChoices(note ?? EMPTY_NOTE_VALUES),
+    noiseStart: noiseStart ?? recording?.startedAt ?? defaultStart,
+    noiseEnd: noiseEnd ?? (isOngoing ? null : getRecordingEnd(recording)),
+    isOngoing,
+    description,
+    effect
+  }
+}

@@ -26,15 +26,30 @@ export function createTimestamp(
   return `${wallClock}${offsetMs < 0 ? '-' : '+'}${offset}`
 }
 
+function isInPhoneZone(timestamp) {
+  return getOffsetMs(createTimestamp(Date.parse(timestamp))) === getOffsetMs(timestamp)
+}
+
 /**
  * Adds elapsed time. The result follows a clock change if `timestamp` has the offset of the phone's
  * time zone, and otherwise keeps the offset of `timestamp`.
  */
 export function addElapsedMs(timestamp, elapsedMs) {
-  const epochMs = Date.parse(timestamp)
-  const offsetMs = getOffsetMs(timestamp)
-  const isInPhoneZone = getOffsetMs(createTimestamp(epochMs)) === offsetMs
-  return createTimestamp(epochMs + elapsedMs, isInPhoneZone ? undefined : offsetMs)
+  const offsetMs = isInPhoneZone(timestamp) ? undefined : getOffsetMs(timestamp)
+  return createTimestamp(Date.parse(timestamp) + elapsedMs, offsetMs)
+}
+
+/** A Date that shows the wall-clock reading of `timestamp` in the phone's zone, for a picker. */
+export function toPickerDate(timestamp) {
+  return new Date(isInPhoneZone(timestamp) ? timestamp : timestamp.slice(0, 19))
+}
+
+/** The inverse of `toPickerDate`: the wall-clock reading of `date` in the zone of `reference`. */
+export function fromPickerDate(date, reference) {
+  const timestamp = createTimestamp(date.getTime())
+  if (isInPhoneZone(reference)) return timestamp
+  const offsetMs = getOffsetMs(reference)
+  return createTimestamp(getWallClockMs(timestamp) - offsetMs, offsetMs)
 }
 
 /** The wall-clock reading as milliseconds, for use with the UTC methods of Date. */

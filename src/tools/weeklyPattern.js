@@ -69,3 +69,14 @@ export function findLikelyWindow(durationMsByHourIndex) {
 export function getShadeIndex(durationMs, maximumMs, shadeCount) {
   return durationMs === 0 ? 0 : Math.ceil((durationMs / maximumMs) * shadeCount)
 }
+
+/** Returns `{ startHour, endHour }` for each run of consecutive hours of one weekday with noise. */
+export function listActiveHourRuns(hourDurationsMs) {
+  const runs = []
+  hourDurationsMs.forEach((durationMs, hour) => {
+    if (durationMs === 0) return
+    if (runs.at(-1)?.endHour === hour) runs.at(-1).endHour++
+    else runs.push({ startHour: hour, endHour: hour + 1 })
+  })
+  return runs
+}

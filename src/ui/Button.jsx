@@ -1,7 +1,7 @@
 import { useStyles, useTheme } from '../styles'
 import { Icon } from './Icon'
 import { Text } from './Text'
-import { Touchable } from './Touchable'
+import { Touchable, VERTICAL_HIT_SLOP } from './Touchable'
 
 const VARIANT_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -11,7 +11,16 @@ const VARIANT_COLORS = {
 }
 
 /** Unlike Paper's Button, the label wraps at large text sizes. `isLarge` is a screen's main action. */
-export function Button({ label, icon, variant = 'primary', isLarge, disabled, style, ...props }) {
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isLarge,
+  isCompact,
+  disabled,
+  style,
+  ...props
+}) {
   const styles = useStyles(createStyles)
   const { colors } = useTheme()
   const { background, foreground } = VARIANT_COLORS[variant]
@@ -22,8 +31,14 @@ export function Button({ label, icon, variant = 'primary', isLarge, disabled, st
     <Touchable
       aria-label={label}
       disabled={disabled}
+      hitSlop={isCompact ? VERTICAL_HIT_SLOP : undefined}
       style={[styles.root, { backgroundColor }, style]}
-      contentStyle={[styles.content, background && styles.filled, isLarge && styles.large]}
+      contentStyle={[
+        styles.content,
+        background && styles.filled,
+        isLarge && styles.large,
+        isCompact && styles.compact
+      ]}
       {...props}
     >
       {icon && <Icon name={icon} size={20} color={color} />}
@@ -54,6 +69,7 @@ function createStyles({ spacing, touchTargetSize }) {
       paddingVertical: spacing(1)
     },
     filled: { paddingHorizontal: spacing(2.5) },
+    compact: { minHeight: 40, paddingHorizontal: spacing(1.75) },
     large: { minHeight: 52 },
     label: { flexShrink: 1 }
   }

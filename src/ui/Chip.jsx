@@ -1,9 +1,7 @@
 import { useStyles } from '../styles'
 import { Icon } from './Icon'
 import { Text } from './Text'
-import { Touchable } from './Touchable'
-
-const VERTICAL_HIT_SLOP = { top: 4, bottom: 4 }
+import { Touchable, VERTICAL_HIT_SLOP } from './Touchable'
 
 /** A one-tap choice or, without `isSelected`, a one-tap action. */
 export function Chip({ label, isSelected, role = 'checkbox', ...props }) {

@@ -11,6 +11,7 @@ export function ListRow({
   iconColor = 'secondaryText',
   title,
   titleVariant = 'body',
+  titleColor,
   description,
   descriptionColor = 'secondaryText',
   trailing,
@@ -23,7 +24,9 @@ export function ListRow({
     <>
       {icon && !isCramped && <Icon name={icon} color={iconColor} />}
       <View style={styles.texts}>
-        <Text variant={titleVariant}>{title}</Text>
+        <Text variant={titleVariant} color={titleColor}>
+          {title}
+        </Text>
         {Boolean(description) && (
           <Text variant="small" color={descriptionColor}>
             {description}

@@ -5,11 +5,9 @@ import { useSelector } from 'react-redux'
 import { formatDuration } from '../../i18n/formatters'
 import { selectIsCapturing } from '../../store/capture'
 import { RECORDING_COLOR, useStyles } from '../../styles'
-import { Dot, Icon, Text, Touchable } from '../../ui'
+import { Dot, Icon, Text, Touchable, VERTICAL_HIT_SLOP } from '../../ui'
 import { openTab } from './openTab'
 import { useElapsedMs } from './useLevelSample'
-
-const VERTICAL_HIT_SLOP = { top: 4, bottom: 4 }
 
 /** Leads back to the Record tab while a recording is in progress. */
 export function RecordingBar() {

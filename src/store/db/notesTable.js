@@ -61,3 +61,9 @@ export function getLatestNoteWithChoices(db) {
 export async function deleteNoteRow(db, id) {
   await db.execute('DELETE FROM notes WHERE id = ?', [id])
 }
+
+/** Resolves to the id of the newest entry whose noise is still going, or null. */
+export async function getOngoingEntryId(db) {
+  const note = await findNote(db, 'isOngoing ORDER BY createdAtMs DESC')
+  return note && (note.recordingId ?? note.id)
+}

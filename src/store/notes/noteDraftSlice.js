@@ -1,18 +1,28 @@
 import { createSlice } from '@reduxjs/toolkit'
 
-// The contents of the Note sheet while it has unsaved changes, or null. It persists in key-value
-// storage, so a half-typed note survives the death of the process.
+// The unsaved contents of each Note sheet, `{ params, values }`, by the key of what it edits. They
+// persist in key-value storage, so a half-typed note survives the death of the process.
 export const noteDraftSlice = createSlice({
-  name: 'noteDraft',
-  initialState: { draft: null },
+  name: 'noteDrafts',
+  initialState: { draftsByKey: {} },
   reducers: {
-    storeNoteDraft: (state, { payload: draft }) => ({ draft }),
-    clearNoteDraft: () => ({ draft: null })
+    storeNoteDraft(state, { payload: { params, values } }) {
+      state.draftsByKey[getDraftKey(params)] = { params, values }
+    },
+    clearNoteDraft(state, { payload: params }) {
+      delete state.draftsByKey[getDraftKey(params)]
+    }
   },
   selectors: {
-    selectNoteDraft: state => state.draft
+    selectNoteDraftValues: (state, params) => state.draftsByKey[getDraftKey(params)]?.values,
+    selectFirstNoteDraftParams: state => Object.values(state.draftsByKey)[0]?.params
   }
 })
 
+/** `params` are the Note route's. */
+function getDraftKey({ recordingId, noteId, localDate }) {
+  return recordingId ?? noteId ?? localDate ?? 'new'
+}
+
 export const { clearNoteDraft, storeNoteDraft } = noteDraftSlice.actions
-export const { selectNoteDraft } = noteDraftSlice.selectors
+export const { selectFirstNoteDraftParams, selectNoteDraftValues } = noteDraftSlice.selectors

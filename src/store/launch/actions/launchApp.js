@@ -1,3 +1,4 @@
+import { removeBackupLeftovers } from '../../backup'
 import { migrateDatabase } from '../../db/migrations'
 import { recoverRecordings } from '../../recordings'
 import { removeExpiredShares } from '../../sharing'
@@ -17,6 +18,10 @@ export function launchApp() {
     await preferencesLoaded
     dispatch(launchSucceeded())
 
-    await Promise.all([dispatch(removeExpiredShares()), dispatch(recoverRecordings())])
+    await Promise.all([
+      dispatch(removeExpiredShares()),
+      dispatch(removeBackupLeftovers()),
+      dispatch(recoverRecordings())
+    ])
   }
 }

@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid'
 
-import { EMPTY_NOTE_VALUES, hasNoteContent } from '../../../tools/noteValues'
+import { EMPTY_NOTE_VALUES, getRecordingEnd, hasNoteContent } from '../../../tools/noteValues'
 import { createTimestamp, getEpochMinute } from '../../../tools/timestamps'
 import { deleteNoteRow, getNote, getRecordingNote, upsertNote } from '../../db/notesTable'
 import { getRecording } from '../../db/recordingsTable'
@@ -17,10 +17,9 @@ function omitDefaultTime(timestamp, recordingTimestamp) {
 
 function resolveNoteTimes(values, recording, fallbackStart) {
   if (!recording) return { noiseStart: values.noiseStart ?? fallbackStart }
-  const endedAt = recording.status === 'recording' ? null : recording.endedAt
   return {
     noiseStart: omitDefaultTime(values.noiseStart, recording.startedAt),
-    noiseEnd: omitDefaultTime(values.noiseEnd, endedAt)
+    noiseEnd: omitDefaultTime(values.noiseEnd, getRecordingEnd(recording))
   }
 }
 
