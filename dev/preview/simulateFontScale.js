@@ -1,0 +1,31 @@
+import { Dimensions } from 'react-native'
+
+/** The scale that a phone would apply to `element`, from the props of its Text component. */
+function getTextScale(element, fontScale) {
+  const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber'))
+  let fiber = element[fiberKey]
+  while (fiber.return && !fiber.type?.render) fiber = fiber.return
+  const { allowFontScaling = true, maxFontSizeMultiplier = Infinity } = fiber.memoizedProps ?? {}
+  return allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1
+}
+
+function scaleText(fontScale) {
+  for (const element of document.querySelectorAll('#root div[dir], #root h1, input, textarea')) {
+    if (element.dataset.isScaled) continue
+    element.dataset.isScaled = true
+    const { fontSize, lineHeight } = getComputedStyle(element)
+    const scale = getTextScale(element, fontScale)
+    if (scale === 1) continue
+    element.style.fontSize = `${parseFloat(fontSize) * scale}px`
+    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`
+  }
+}
+
+/** Imitates the phone's text size setting, which react-native-web does not implement. */
+export function simulateFontScale(fontScale) {
+  Dimensions.get('window').fontScale = fontScale
+  new MutationObserver(() => scaleText(fontScale)).observe(document.body, {
+    childList: true,
+    subtree: true
+  })
+}
