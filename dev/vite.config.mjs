@@ -5,6 +5,8 @@ const EXTENSIONS = ['.mjs', '.js', '.jsx', '.ts', '.tsx', '.json']
 // Libraries ship their browser implementations as `.web.*` files. The app has none.
 const extensions = [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS]
 const define = { __DEV__: 'true', global: 'globalThis' }
+// Some React Native libraries publish JSX in .js files.
+const moduleTypes = { '.js': 'jsx' }
 
 export default defineConfig({
   root: import.meta.dirname,
@@ -15,9 +17,10 @@ export default defineConfig({
   optimizeDeps: {
     rolldownOptions: {
       resolve: { extensions },
-      moduleTypes: { '.js': 'jsx' },
+      moduleTypes,
       transform: { define }
     }
   },
+  build: { rolldownOptions: { moduleTypes } },
   server: { host: '127.0.0.1' }
 })
