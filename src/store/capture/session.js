@@ -33,9 +33,11 @@ export async function createSession(services, { chosenFormat, supportsAdts }) {
     recording: createRecordingRow({ fileName, format, targetFormat, startedAt }),
     statistics: createRecordingStatistics(),
     latestSample: null,
-    // Both are positions in the audio, because Android stops timers in the background.
+    // These three are positions in the audio, because Android stops timers in the background.
     lastCheckpointMs: 0,
+    lastGrowthMs: 0,
     autoStopPositionMs: Infinity,
+    lastSizeBytes: 0,
     isStopRequested: false
   }
 }

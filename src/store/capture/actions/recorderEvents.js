@@ -1,24 +1,11 @@
 import { AUDIO_FORMATS } from '../../../tools/audioFormats'
 import { calculateLevel } from '../../../tools/levels'
-import { updateRecording } from '../../db/recordingsTable'
-import { MIN_FREE_BYTES } from '../../recordings'
 import { recorderErrorChanged, silenceChanged } from '../captureSlice'
+import { saveCheckpoint } from '../checkpoint'
 import { stopRecording, stopSession } from './stopRecording'
 import { syncMeter } from './syncMeter'
 
 const CHECKPOINT_INTERVAL_MS = 5000
-
-/** A failed checkpoint does not end the recording: the audio is still being written. */
-async function saveCheckpoint({ db, files, dispatch }, session) {
-  const [, { value: freeBytes = Infinity }] = await Promise.allSettled([
-    updateRecording(db, session.recording.id, session.statistics.getFields()),
-    // Android does not report a full disk while it records AAC.
-    files.getFreeBytes()
-  ])
-  if (freeBytes < MIN_FREE_BYTES) {
-    await dispatch(stopSession(session, { interruptionReason: 'storageFull' }))
-  }
-}
 
 function addSessionSample(context, session, { dbfs, elapsedMs }) {
   const { dispatch, captureRuntime } = context
@@ -33,7 +20,7 @@ function addSessionSample(context, session, { dbfs, elapsedMs }) {
     dispatch(stopSession(session, { isAutoStop: true }))
   } else if (elapsedMs - session.lastCheckpointMs >= CHECKPOINT_INTERVAL_MS) {
     session.lastCheckpointMs = elapsedMs
-    saveCheckpoint(context, session)
+    saveCheckpoint(context, session).then(cause => cause && dispatch(stopSession(session, cause)))
   }
 
   const level = calculateLevel(dbfs)

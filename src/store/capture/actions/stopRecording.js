@@ -1,4 +1,5 @@
 import { readAudioFormat } from '../../../tools/audioDuration'
+import { SIGNATURE_BYTES } from '../../../tools/audioFormats'
 import { getRecordingNote } from '../../db/notesTable'
 import { diaryChanged } from '../../diary'
 import { selectPreferences, setPreferences } from '../../preferences'
@@ -29,23 +30,25 @@ export const closeRecorder = recorder => stopWithRetry(() => recorder.stopRecord
 function checkAdtsSupport(recording) {
   return async (dispatch, getState, { files }) => {
     const source = recording.format === 'AAC' && (await openRecordingSource(files, recording))
-    if (!source || (await readAudioFormat(source)) !== 'M4A') return {}
+    if (!source || source.sizeBytes < SIGNATURE_BYTES) return {}
+    const writtenFormat = await readAudioFormat(source)
+    if (writtenFormat === 'AAC') return {}
 
     const { lastFormat } = selectPreferences(getState())
     dispatch(
       setPreferences({ supportsAdts: false, lastFormat: lastFormat === 'AAC' ? 'M4A' : lastFormat })
     )
-    return { targetFormat: 'M4A' }
+    return writtenFormat === 'M4A' ? { targetFormat: 'M4A' } : {}
   }
 }
 
 /** Resolves to the toast that reports the result. */
-function saveSession(session, { interruptionReason = null, isAutoStop = false }) {
+function saveSession(session, { isAutoStop = false, ...causeFields }) {
   return async (dispatch, getState, { db }) => {
     const changes = {
       ...session.statistics.getFields(),
       ...(await dispatch(checkAdtsSupport(session.recording)).catch(() => ({}))),
-      interruptionReason
+      ...causeFields
     }
     try {
       const result = await dispatch(finalizeRecording(session.recording, changes))
@@ -76,7 +79,10 @@ function closeSession(session, cause) {
   }
 }
 
-/** Stops `session`, unless it has already stopped. `cause` is `{ interruptionReason, isAutoStop }`. */
+/**
+ * Stops `session`, unless it has already stopped. `cause` is `{ isAutoStop }`, or fields of the row
+ * that include `interruptionReason`.
+ */
 export function stopSession(session, cause) {
   return async (dispatch, getState, { captureRuntime }) => {
     session.isStopRequested = true

@@ -54,7 +54,7 @@ async function findMismatches({ db, files }) {
  */
 export function reconcileFiles() {
   return (dispatch, getState, services) =>
-    // A restore places files before it inserts their rows, and holds this lock exclusively.
+    // Rows and files do not match during a restore, which holds this lock exclusively.
     services.audioFileLock.runShared(async () => {
       const { staleRows, orphanFiles } = await findMismatches(services)
       for (const { id } of staleRows) await updateFileStatus(services, id).catch(() => {})
