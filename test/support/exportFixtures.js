@@ -1,8 +1,24 @@
+import { createFormatters } from '../../src/i18n/formatters'
 import { DEFAULT_DIARY_SETTINGS } from '../../src/store/db/settingsTable'
 import { EMPTY_NOTE_VALUES } from '../../src/tools/noteValues'
 import { HOUR_MS, addElapsedMs, getLocalDate } from '../../src/tools/timestamps'
 
 export const JANUARY = { fromDate: '2027-01-01', toDate: '2027-01-31' }
+
+export const UK_FORMATTERS = createFormatters({
+  languageTag: 'en-GB',
+  countryCode: 'GB',
+  uses24HourClock: true
+})
+
+export const USER_DETAILS = {
+  name: 'Test Name',
+  address: 'Flat 2\n10 Test Road',
+  contact: 'keeper@example.org',
+  noiseSource: 'The flat above',
+  caseReference: 'NN-2027-0142',
+  recipient: 'Environmental Health'
+}
 
 const DEFAULT_START = '2027-01-16T02:14:09.000+00:00'
 

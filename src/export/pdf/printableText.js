@@ -40,10 +40,12 @@ export function splitEmojiRuns(text) {
   return NON_TEXT_CHARACTER.test(text) ? text.split(EMOJI_RUN) : [text]
 }
 
+export const isEmojiRun = runIndex => runIndex % 2 === 1
+
 function replaceUnprintableRuns(text, replaceRun) {
   return splitEmojiRuns(normalizeText(text))
     .map((run, index) =>
-      index % 2 === 1 ? run : run.replaceAll(JOINER, '').replace(UNPRINTABLE_RUN, replaceRun)
+      isEmojiRun(index) ? run : run.replaceAll(JOINER, '').replace(UNPRINTABLE_RUN, replaceRun)
     )
     .join('')
 }

@@ -28,8 +28,8 @@ export function placeColumns(flow, columnsByKey) {
  * Draws a section whose column headings repeat on every page. A row moves whole to the next page
  * unless it is longer than a page.
  *
- * `layOutRow(item)` returns `{ cells, tail, continuationLabel }`. `cells` holds the lines by column
- * key. The optional `tail` is `{ height, draw(top) }`, a block under the cells.
+ * `layOutRow(item)` returns `{ cells, tail, getContinuationLabel }`. `cells` holds the lines by
+ * column key. The optional `tail` is `{ height, draw(top) }`, a block under the cells.
  */
 export async function drawTable(flow, table) {
   const { section, columns, items, layOutRow, lineHeight, rowPadding, onRowDrawn } = table
@@ -52,7 +52,7 @@ export async function drawTable(flow, table) {
   }
 
   for (const [index, item] of items.entries()) {
-    const { cells, tail, continuationLabel } = layOutRow(item)
+    const { cells, tail, getContinuationLabel } = layOutRow(item)
     const lineCount = Math.max(...Object.values(cells).map(lines => lines.length))
     const height = lineCount * lineHeight + (tail?.height ?? 0) + 2 * rowPadding
     // The first row shares its page with the section's heading.
@@ -69,10 +69,10 @@ export async function drawTable(flow, table) {
     await flow.drawCells(
       Object.entries(cells).map(([key, lines]) => ({ x: columns[key].x, lines })),
       lineHeight,
-      () => continueOnNextPage(continuationLabel)
+      () => continueOnNextPage(getContinuationLabel?.())
     )
     if (tail) {
-      if (!flow.hasSpace(tail.height)) await continueOnNextPage(continuationLabel)
+      if (!flow.hasSpace(tail.height)) await continueOnNextPage(getContinuationLabel?.())
       tail.draw(flow.y)
       flow.y += tail.height
     }

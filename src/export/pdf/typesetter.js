@@ -1,7 +1,7 @@
 import { LineWrapper } from 'pdfkit'
 
 import { FONTS } from './pdfStyles'
-import { splitEmojiRuns, toPrintableText } from './printableText'
+import { isEmojiRun, splitEmojiRuns, toPrintableText } from './printableText'
 
 // Noto Emoji's glyphs are larger than text of the same size.
 const EMOJI_SCALE = 0.9
@@ -21,16 +21,31 @@ class MixedFontLineWrapper extends LineWrapper {
  * `{ text, style }`, and may have `lead`, another line that is drawn before it on the same row.
  */
 export function createTypesetter(document, selectColor) {
-  function selectFont(style, runIndex) {
-    if (runIndex % 2 === 0) return document.font(style.font, style.size)
-    return document.font(FONTS.emoji, style.size * EMOJI_SCALE)
+  const characterWidthsByStyle = new Map()
+  const selectFont = style => document.font(style.font, style.size)
+  const selectEmojiFont = style => document.font(FONTS.emoji, style.size * EMOJI_SCALE)
+
+  // The text fonts have no kerning or ligatures, so the widths of their characters add up.
+  function measureCharacters(text, style) {
+    if (!characterWidthsByStyle.has(style)) characterWidthsByStyle.set(style, [])
+    const characterWidths = characterWidthsByStyle.get(style)
+    let width = 0
+    for (let index = 0; index < text.length; index++) {
+      width += characterWidths[text.charCodeAt(index)] ??= selectFont(style).widthOfString(
+        text[index]
+      )
+    }
+    return width
   }
 
   function measureText(text, style) {
-    return splitEmojiRuns(text).reduce(
-      (width, run, index) => width + selectFont(style, index).widthOfString(run),
-      0
-    )
+    let width = 0
+    splitEmojiRuns(text).forEach((run, index) => {
+      width += isEmojiRun(index)
+        ? selectEmojiFont(style).widthOfString(run)
+        : measureCharacters(run, style)
+    })
+    return width
   }
 
   function wrapParagraph(paragraph, style, width, indent) {
@@ -66,10 +81,9 @@ export function createTypesetter(document, selectColor) {
     document.x = x
     splitEmojiRuns(text).forEach((run, index) => {
       if (!run) return
-      selectFont(style, index).text(run, document.x, baselineY, {
-        lineBreak: false,
-        baseline: 'alphabetic'
-      })
+      if (isEmojiRun(index)) selectEmojiFont(style)
+      else selectFont(style)
+      document.text(run, document.x, baselineY, { lineBreak: false, baseline: 'alphabetic' })
     })
   }
 

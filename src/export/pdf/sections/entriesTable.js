@@ -46,11 +46,11 @@ function fillEmptyCell(lines) {
 }
 
 function describeNoteHistory({ recording, note }, formatters) {
-  const describeAt = (key, timestamp) => {
-    const date = formatters.formatShortDate(timestamp)
-    const dateAndTime = t('pdf.dateAndTime', { date, time: formatters.formatTime(timestamp) })
-    return t(`pdf.entries.${key}`, { dateAndTime })
-  }
+  const describeAt = (key, timestamp) =>
+    t(`pdf.entries.${key}`, {
+      date: formatters.formatShortDate(timestamp),
+      time: formatters.formatTime(timestamp)
+    })
   const written = describeAt(recording ? 'noteWritten' : 'writtenEntry', note.createdAt)
   const isEdited = getEpochMinute(note.updatedAt) !== getEpochMinute(note.createdAt)
   return isEdited ? `${written} ${describeAt('noteEdited', note.updatedAt)}` : written
@@ -97,7 +97,7 @@ export function drawEntriesTable(flow, { range, entries }, { formatters, onRowDr
         )
       },
       tail: layOutTail(flow, entry, remarks, columns.when.x, formatters),
-      continuationLabel: t('pdf.entries.continued', { number })
+      getContinuationLabel: () => t('pdf.entries.continued', { number })
     }
   }
 

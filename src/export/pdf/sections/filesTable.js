@@ -17,24 +17,25 @@ export function drawFilesTable(flow, { entries, includedIds }, { onRowDrawn }) {
     sha256: { title: t('pdf.files.sha256'), width: 254 }
   })
 
+  const wrapCell = (key, text, style = caption) => flow.wrapText(text, style, columns[key].width)
+  const [missingLines, includedLines, excludedLines] = ['missing', 'yes', 'no'].map(key =>
+    wrapCell('included', t(`pdf.files.${key}`))
+  )
+
   function layOutRow({ recording, number }) {
-    const wrapCell = (key, text, style = caption) => flow.wrapText(text, style, columns[key].width)
-    const presence = includedIds.has(recording.id) ? 'yes' : 'no'
+    const presentLines = includedIds.has(recording.id) ? includedLines : excludedLines
     return {
       cells: {
         number: wrapCell('number', String(number)),
         file: wrapCell('file', recording.fileName),
         size: wrapCell('size', formatFileSize(recording.fileSizeBytes)),
-        included: wrapCell(
-          'included',
-          t(`pdf.files.${recording.isMissing ? 'missing' : presence}`)
-        ),
+        included: recording.isMissing ? missingLines : presentLines,
         sha256: wrapCell('sha256', recording.sha256 ?? t('pdf.files.noFingerprint'), fingerprint)
       }
     }
   }
 
-  const inclusion = includedIds.size === 0 ? ` ${t('pdf.files.noneIncluded')}` : ''
+  const inclusion = includedIds.size === 0 ? `\n${t('pdf.files.noneIncluded')}` : ''
   return drawTable(flow, {
     section: {
       title: t('pdf.files.title'),

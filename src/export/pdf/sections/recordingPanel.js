@@ -14,7 +14,7 @@ import { measureLines } from '../typesetter'
 const { t } = i18n
 
 const PADDING = { x: 7, y: 5 }
-const CHART = { width: 120, height: 20, barCount: 48, barPitch: 3, barWidth: 2 }
+const CHART = { width: 120, height: 20, barCount: 40, barPitch: 3, barWidth: 2 }
 
 function describeRecording({ recording, localDate }, formatters) {
   const { startedAt, endedAt, peakLevel } = recording
