@@ -4,6 +4,7 @@ import { defineProcessState, getMockDevice } from './mockDevice'
 
 if (Platform.OS === 'ios') throw new Error('Notifee native module not found.')
 
+export const AndroidDefaults = { LIGHTS: 4 }
 export const AndroidForegroundServiceType = { FOREGROUND_SERVICE_TYPE_MICROPHONE: 128 }
 export const AndroidImportance = { LOW: 2 }
 export const AndroidVisibility = { PUBLIC: 1 }
