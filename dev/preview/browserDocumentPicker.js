@@ -1,4 +1,5 @@
 import { createFakeDocumentPicker } from '../fakes/fakeDocumentPicker'
+import { downloadFile } from './downloadFile'
 
 /** Resolves to the chosen File, or null if the user cancels. */
 function chooseFile() {
@@ -8,12 +9,6 @@ function chooseFile() {
     input.addEventListener('cancel', () => resolve(null))
     input.click()
   })
-}
-
-function downloadFile({ name, bytes }) {
-  const href = URL.createObjectURL(new Blob([bytes]))
-  Object.assign(document.createElement('a'), { href, download: name }).click()
-  URL.revokeObjectURL(href)
 }
 
 /** The fake document picker, with the browser's file chooser and downloads as its dialogs. */

@@ -107,7 +107,8 @@ function WaitStep({ status, progress, onCancel }) {
 
 export function RestoreScreen({ navigation }) {
   const { t } = useTranslation()
-  const { status, progress, review, changes, error, chooseFile, abort, apply } = useRestore()
+  const { state, chooseFile, abort, apply } = useRestore()
+  const { status, progress, review, changes, withoutAudioCount, error } = state
 
   if (status === 'idle' || status === 'failed') {
     return <ChooseStep error={error} onChoose={chooseFile} />
@@ -121,6 +122,9 @@ export function RestoreScreen({ navigation }) {
     <RestoreStep
       icon="check"
       title={t('backup.restore.done.title')}
+      message={
+        withoutAudioCount > 0 && t('backup.restore.done.withoutAudio', { count: withoutAudioCount })
+      }
       footer={
         <Button
           isLarge

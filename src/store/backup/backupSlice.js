@@ -4,8 +4,8 @@ const IDLE = { status: 'idle' }
 
 // `backup.status` is 'idle', 'running', 'ready' (with `file`), 'saving', 'saveFailed' or 'failed'.
 // `restore.status` is 'idle', 'opening', 'checking', 'review' (with `review`), 'applying', 'done'
-// (with `changes`) or 'failed'. A long step has `progress`, from 0 to 1, and a failure has
-// `error`, which is `{ code, details }`.
+// (with `changes` and `withoutAudioCount`) or 'failed'. A long step has `progress`, from 0 to 1,
+// and a failure has `error`, which is `{ code, details }`.
 export const backupSlice = createSlice({
   name: 'backup',
   initialState: { backup: IDLE, restore: IDLE },

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ListRow, Notice, useFormatters } from '../../../ui'
+import { Icon, ListRow, Notice, useFormatters } from '../../../ui'
 import { RowGroup } from './RowGroup'
 
 const FIRST_PAGE_SIZE = 3
@@ -35,6 +35,7 @@ export function RecordingsWithoutAudio({ recordings }) {
           <ListRow
             title={t('backup.restore.review.showMore', { count: count - visibleCount })}
             titleVariant="control"
+            trailing={<Icon name="chevron-down" size={20} color="secondaryText" />}
             onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
           />
         )}

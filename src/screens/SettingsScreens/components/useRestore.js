@@ -24,7 +24,7 @@ export function useRestore() {
   }
 
   return {
-    ...state,
+    state,
     chooseFile,
     abort,
     apply: () => dispatch(applyRestore(stagedBackupRef.current))

@@ -88,7 +88,8 @@ export function applyRestore(stagedBackup) {
         return mergeBackup(services, stagedBackup, onProgress)
       })
       if (!plan.hasLocalOnlyEntries) dispatch(adoptBackupDate(stagedBackup.manifest.createdAt))
-      finalState = { status: 'done', changes: plan.changes }
+      const withoutAudioCount = plan.recordingsWithoutAudio.length
+      finalState = { status: 'done', changes: plan.changes, withoutAudioCount }
     } catch (error) {
       finalState = createFailedState(error)
     }
