@@ -73,7 +73,7 @@ function layOutTail(flow, entry, remarks, x, formatters) {
 export function drawEntriesTable(flow, { range, entries }, { formatters, onRowDrawn }) {
   const columns = placeColumns(flow, {
     number: createNumberColumn(flow, entries),
-    when: { title: t('pdf.entries.when'), width: 104 },
+    when: { title: t('pdf.entries.when'), width: 112 },
     noise: { title: t('pdf.entries.noise'), weight: 6 },
     effect: { title: t('pdf.entries.effect'), weight: 5 }
   })

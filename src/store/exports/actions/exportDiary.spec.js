@@ -2,6 +2,8 @@ import { unzipSync } from 'fflate'
 import { createHash } from 'node:crypto'
 import path from 'node:path'
 
+import { DOCUMENT_DIRECTORY } from '../../../../dev/device/memoryDisk'
+import { addEntries } from '../../../../dev/sampleDiary/addEntries'
 import {
   JANUARY,
   USER_DETAILS,
@@ -10,7 +12,6 @@ import {
   createWrittenEntry
 } from '../../../../test/support/exportFixtures'
 import { readPdf } from '../../../../test/support/readPdf'
-import { seedEntries } from '../../../../test/support/seedEntries'
 import { createTestDevice } from '../../../../test/support/testDevice'
 import { launchStore } from '../../../../test/support/testStore'
 import { saveDiarySetting } from '../../diary'
@@ -21,11 +22,11 @@ const BASE_NAME = 'noise-diary_2027-01-01_to_2027-01-31'
 const PDF_NAME = `${BASE_NAME}.pdf`
 
 const createSmallRecordings = (count, getFields = () => ({})) =>
-  createRecordedEntries(count, index => ({ fileSizeBytes: 1000, ...getFields(index) }))
+  createRecordedEntries(count, index => ({ bytes: new Uint8Array(1000), ...getFields(index) }))
 
 async function setUpDiary(entries, device = createTestDevice()) {
   const { store, services } = await launchStore(device)
-  await seedEntries(services, device, entries)
+  await addEntries(device, entries)
   const getSharedPaths = () => device.shareRequests[0].paths
   return {
     device,
@@ -48,7 +49,7 @@ it('leaves out other dates and the recording in progress', async () => {
   const { runExport, readSharedFile } = await setUpDiary([
     createWrittenEntry({ noiseStart: '2026-12-31T23:59:00.000+00:00' }),
     createWrittenEntry({ noiseStart: '2027-01-31T23:59:00.000-05:00' }),
-    createRecordedEntry({ status: 'recording', fileSizeBytes: 1000 })
+    createRecordedEntry({ status: 'recording', bytes: new Uint8Array(1000) })
   ])
   await runExport()
   expect(readPdf(readSharedFile(0)).text).toContain('January 2027 · 1 written entry')
@@ -123,8 +124,9 @@ describe('with recordings', () => {
   })
 
   it('names a file that has gone since its row was last checked', async () => {
-    const entries = createSmallRecordings(2, index => ({ isMissing: index === 0 }))
-    const { runExport, getSharedNames, readSharedFile } = await setUpDiary(entries)
+    const entries = createSmallRecordings(2)
+    const { device, runExport, getSharedNames, readSharedFile } = await setUpDiary(entries)
+    device.disk.remove(`${DOCUMENT_DIRECTORY}/${entries[0].recording.fileName}`)
     await runExport({ includesRecordings: true })
     expect(getSharedNames()).toEqual([PDF_NAME, entries[1].recording.fileName])
     expect(readPdf(readSharedFile(0)).text).toContain('00-30-00.m4a File missing.')
@@ -157,7 +159,9 @@ describe('an export that does not finish', () => {
   })
 
   it('refuses a ZIP that cannot fit before it writes anything', async () => {
-    const diary = await setUpDiary(createSmallRecordings(21, () => ({ fileSizeBytes: 100_000 })))
+    const diary = await setUpDiary(
+      createSmallRecordings(21, () => ({ bytes: new Uint8Array(100_000) }))
+    )
     diary.device.disk.setFreeBytes(2_000_000)
     const onProgress = jest.fn()
     const promise = diary.runExport({ includesRecordings: true, onProgress })
