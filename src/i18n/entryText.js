@@ -42,7 +42,8 @@ export function describeTime(timestamp, localDate, formatters) {
 export function describePeriod(entry, formatters) {
   const { start, end } = getReportedPeriod(entry)
   const from = describeTime(start, entry.localDate, formatters)
-  if (end) return t('general.span', { from, to: describeTime(end, entry.localDate, formatters) })
+  const to = end && describeTime(end, entry.localDate, formatters)
+  if (to && to !== from) return t('general.span', { from, to })
   return t(entry.note?.isOngoing ? 'general.period.ongoing' : 'general.period.noEnd', { from })
 }
 

@@ -37,7 +37,7 @@ export function TextField({ label, counter, error, multiline, onBlur, ...props }
           cursorColor={colors.primary}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, multiline && styles.multiline]}
+          style={[styles.input, multiline ? styles.multiline : styles.singleLine]}
           {...props}
         />
       </View>
@@ -52,26 +52,25 @@ function createStyles({ colors, radii, spacing, touchTargetSize }) {
     frame: { borderWidth: 1, borderColor: colors.outline, borderRadius: radii.field },
     focused: { borderColor: colors.primary },
     invalid: { borderColor: colors.error },
-    // The input's box extends under the label, to keep its touch target large.
     labelRow: {
       flexDirection: 'row',
       gap: spacing(1),
-      marginBottom: -spacing(1.5),
       paddingTop: spacing(1.25),
       paddingHorizontal: spacing(1.75)
     },
     label: { flex: 1 },
     input: {
       ...TEXT_VARIANTS.body,
-      minHeight: touchTargetSize,
-      paddingTop: spacing(1.75),
+      paddingTop: spacing(0.25),
       paddingBottom: spacing(1.25),
       paddingHorizontal: spacing(1.75),
       color: colors.text,
       outlineWidth: 0,
       outlineStyle: 'solid'
     },
+    // The box extends under the label, to keep its touch target large.
+    singleLine: { minHeight: touchTargetSize, marginTop: -spacing(1.5), paddingTop: spacing(1.75) },
     // Longer text scrolls inside the field, so the field always fits above the keyboard.
-    multiline: { minHeight: 68, maxHeight: 160, textAlignVertical: 'top' }
+    multiline: { minHeight: 56, maxHeight: 160, textAlignVertical: 'top' }
   }
 }

@@ -1,5 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import { Platform } from 'react-native'
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native'
+import { AppState, Platform } from 'react-native'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
 import { addEntries } from '../../dev/sampleDiary/addEntries'
 import { App } from '../../src/App'
@@ -24,6 +25,8 @@ export async function settle() {
 /** Starts fake timers at `now`, and returns a device with `entries` in the format of `addEntries`. */
 export async function prepareDevice({ entries = [], now = DEFAULT_NOW } = {}) {
   jest.useFakeTimers({ now: new Date(now) })
+  AppState.currentState = 'active'
+  AppState.addEventListener.mockClear()
   const device = createTestDevice()
   if (entries.length > 0) await addEntries(device, entries)
   return device
@@ -82,4 +85,36 @@ export async function recordFor(durationMs) {
   await press('Start recording')
   await advanceTime(durationMs)
   await press('Stop recording')
+}
+
+/** Drags the seek bar from its start to `fraction` of its width. */
+export async function dragSeekBar(fraction) {
+  const width = 300
+  const layout = { width, height: 80 }
+  fireEvent(screen.getByLabelText('Playback position'), 'layout', { nativeEvent: { layout } })
+  const target = { x: fraction * width }
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('seekPan'), [{ x: 0 }, target, target])
+  )
+}
+
+/** The text of each entry row on the top screen. */
+export function listEntryRows() {
+  return screen.queryAllByTestId('entryRow').map(row =>
+    within(row)
+      .getAllByText(/./)
+      .map(text => text.props.children)
+      .join(' ')
+  )
+}
+
+export const listNoteRows = device => device.database.execute('SELECT * FROM notes').rows
+
+/** `state` is 'active' or 'background'. */
+export async function setAppState(state) {
+  AppState.currentState = state
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state))
+  )
+  await settle()
 }

@@ -33,6 +33,7 @@ export function EntryRow({ entry, showsDate, isFirst, isLast, onPress }) {
 
   return (
     <Touchable
+      testID="entryRow"
       onPress={() => onPress(entry)}
       style={[styles.root, isFirst && styles.first, isLast && styles.last]}
       contentStyle={[styles.content, !isFirst && styles.divided]}

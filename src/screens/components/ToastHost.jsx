@@ -5,7 +5,7 @@ import { AccessibilityInfo, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { dismissToast, selectVisibleToast } from '../../store/toasts'
-import { useStyles } from '../../styles'
+import { THEMES, ThemeProvider, useStyles } from '../../styles'
 import { Toast } from '../../ui'
 
 const TOAST_TIMEOUT_MS = 8000
@@ -37,11 +37,14 @@ export function ToastHost() {
 
   return (
     <View style={styles.root}>
-      <Toast
-        message={t(toast.messageKey, toast.values)}
-        action={toast.action && { label: t(toast.action.labelKey), onPress: handleAction }}
-        onDismiss={handleDismiss}
-      />
+      {/* Dark in both themes, to stand out from the cards below it. */}
+      <ThemeProvider theme={THEMES.dark}>
+        <Toast
+          message={t(toast.messageKey, toast.values)}
+          action={toast.action && { label: t(toast.action.labelKey), onPress: handleAction }}
+          onDismiss={handleDismiss}
+        />
+      </ThemeProvider>
     </View>
   )
 }

@@ -46,7 +46,13 @@ export function TabBar({ state, navigation, insets }) {
 
 function createStyles({ colors, maxContentWidth, spacing }) {
   return {
-    root: { flexDirection: 'row', justifyContent: 'center', backgroundColor: colors.surface },
+    root: {
+      flexDirection: 'row',
+      justifyContent: 'center',
+      borderTopWidth: 1,
+      borderTopColor: colors.background,
+      backgroundColor: colors.surface
+    },
     tab: { flex: 1, maxWidth: maxContentWidth / 2 },
     tabContent: {
       alignItems: 'center',

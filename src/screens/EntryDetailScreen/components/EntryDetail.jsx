@@ -37,7 +37,7 @@ export function EntryDetail({ entry }) {
     const [from, to] = [recording.startedAt, recording.endedAt ?? recording.startedAt].map(
       timestamp => describeTime(timestamp, entry.localDate, formatters)
     )
-    return t('detail.recorded', { span: from === to ? from : t('general.span', { from, to }) })
+    return t(from === to ? 'detail.recordedAt' : 'detail.recordedSpan', { from, to })
   }
 
   return (

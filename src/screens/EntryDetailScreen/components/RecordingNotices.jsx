@@ -27,7 +27,7 @@ export function RecordingNotices({ recording }) {
       {recording.silencedMs > 0 && (
         <Notice icon="microphone-off" message={describeSilence(recording.silencedMs)} />
       )}
-      {remuxProgress !== null && (
+      {remuxProgress !== null && recording.format === 'AAC' && (
         <Card>
           <Text variant="control">{t('detail.remuxing')}</Text>
           <ProgressBar progress={remuxProgress} label={t('detail.remuxing')} />

@@ -7,17 +7,19 @@ import { useDispatch, useSelector } from 'react-redux'
 import { formatTimeSpan } from '../../../i18n/formatters'
 import { AUTO_STOP_OPTIONS_MS, selectCapture, setAutoStop } from '../../../store/capture'
 import { ChoiceDialog, useFormatters } from '../../../ui'
+import { useIsShort } from '../useIsShort'
 import { RecordButton } from './RecordButton'
 import { SideButton } from './SideButton'
 
 export function CaptureControls({ isUnavailable }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const isShort = useIsShort()
   const { status, recordingId } = useSelector(selectCapture)
   const openNote = params => navigation.navigate('Note', { ...params, colorScheme: 'dark' })
 
   return (
-    <View style={styles.root}>
+    <View style={[styles.root, !isShort && styles.spacious]}>
       {status === 'recording' ? (
         <SideButton
           icon="note-edit-outline"
@@ -71,4 +73,7 @@ function AutoStopButton() {
   )
 }
 
-const styles = StyleSheet.create({ root: { flexDirection: 'row', alignItems: 'center', gap: 4 } })
+const styles = StyleSheet.create({
+  root: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  spacious: { paddingTop: 8, paddingBottom: 12 }
+})
