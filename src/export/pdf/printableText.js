@@ -13,7 +13,8 @@ const INVISIBLE =
   /[\u00AD\u200B\u200C\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|[\uFE00-\uFE0F]/g
 
 const JOINER = '\u200D'
-const KEYCAP = '[#*0-9]\u20E3'
+// The base is optional, because breaking an over-long word can leave it on the previous line.
+const KEYCAP = '[#*0-9]?\u20E3'
 const FLAG_TAGS = '[\\u{e0030}-\\u{e0039}\\u{e0061}-\\u{e007a}\\u{e007f}]*'
 const EMOJI = `(?:${KEYCAP}|[${coverage.emoji}]${FLAG_TAGS})`
 // The capture group makes `split` return the emoji runs at the odd indexes.

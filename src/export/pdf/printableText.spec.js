@@ -45,6 +45,10 @@ it.each([
   expect(loadFont(FONTS.emoji).layout(run).glyphs).toHaveLength(1)
 })
 
+it('keeps the rest of a keycap in the emoji font after a line break', () => {
+  expect(splitEmojiRuns('\u20E3b')).toEqual(['', '\u20E3', 'b'])
+})
+
 it('leaves no character that its font would draw as a blank box', () => {
   const fonts = [loadFont(FONTS.regular), loadFont(FONTS.emoji)]
   const toCharacter = codePoint => String.fromCodePoint(codePoint)

@@ -31,9 +31,9 @@ export function createTypesetter(document, selectColor) {
     const characterWidths = characterWidthsByStyle.get(style)
     let width = 0
     for (let index = 0; index < text.length; index++) {
-      width += characterWidths[text.charCodeAt(index)] ??= selectFont(style).widthOfString(
-        text[index]
-      )
+      const code = text.charCodeAt(index)
+      characterWidths[code] ??= selectFont(style).widthOfString(text[index])
+      width += characterWidths[code]
     }
     return width
   }

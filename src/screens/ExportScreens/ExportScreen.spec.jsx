@@ -95,7 +95,7 @@ describe('recordings', () => {
 
   it('can be limited to the loudest that fit an email', async () => {
     const { device } = await openExport(createLargeRecordings())
-    await press('Include recordings', /recordings chosen/, 'Loudest that fit any email', 'Done')
+    await press('Include recordings', /recordings chosen/, 'Loudest for email', 'Done')
     expect(screen.getByText('5.1 MB · small enough for email')).toBeVisible()
     expect(getNames(await generate(device))).toEqual([PDF_NAME, 'noise_2027-01-03_02-00-00.aac'])
   })

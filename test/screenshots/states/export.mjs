@@ -86,12 +86,12 @@ export const STATES = [
   defineState('export-choose-loudest', 'sample', 'small enough for email', async page => {
     await simulateFileSizes(page, 1_300_000)
     await openRecordings(page)
-    await choose(page, 'Loudest that fit any email')
+    await choose(page, 'Loudest for email')
   }),
   defineState('export-choose-none-fit', 'sample', 'too large for that', async page => {
     await simulateFileSizes(page, 20_000_000)
     await openRecordings(page)
-    await choose(page, 'Loudest that fit any email')
+    await choose(page, 'Loudest for email')
   }),
   defineState('export-no-effect', 'unusual', 'Tap an entry', page =>
     press(page, /no effect noted/)
