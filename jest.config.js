@@ -35,7 +35,9 @@ const sharedConfig = {
     '\\.(png|ttf)$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js')
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
-  testEnvironment: '<rootDir>/test/support/environment.js'
+  testEnvironment: '<rootDir>/test/support/environment.js',
+  // Selects the builds of libraries that the phone gets.
+  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] }
 }
 
 function createPlatformProject(platform) {
@@ -45,7 +47,6 @@ function createPlatformProject(platform) {
     displayName: platform,
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
-    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     setupFiles: [...nativePreset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPlatform.js'],
     testMatch: ['<rootDir>/{src,test}/**/*.spec.{js,jsx}'],

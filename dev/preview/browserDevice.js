@@ -9,31 +9,31 @@ import { getScriptedDbfs } from '../sampleDiary/scriptedLevels'
 
 const DATABASE_KEY = 'database'
 const SETTINGS_KEY = 'settings'
-const SETTINGS_WRITE_INTERVAL_MS = 50
+const SETTINGS_WRITE_INTERVAL_MS = 100
 
 async function readAsset(relativePath) {
   return new Uint8Array(await (await fetch(`/${relativePath}`)).arrayBuffer())
 }
 
-/** Returns `markChanged(key)`. Changes are written in one transaction, and one write at a time. */
+/**
+ * Returns `markChanged(key)`, which resolves once the value is stored. Changes made together are
+ * written in one transaction.
+ */
 function createChangeWriter(store, readValue) {
   const changedKeys = new Set()
-  let isWriting = false
+  let lastWrite = Promise.resolve()
 
   async function writeChanges() {
-    isWriting = true
-    while (changedKeys.size > 0) {
-      await new Promise(resolve => setTimeout(resolve))
-      const changes = [...changedKeys].map(key => [key, readValue(key)])
-      changedKeys.clear()
-      await setMany(changes, store)
-    }
-    isWriting = false
+    await new Promise(resolve => setTimeout(resolve))
+    const changes = [...changedKeys].map(key => [key, readValue(key)])
+    changedKeys.clear()
+    await setMany(changes, store)
   }
 
   return key => {
+    if (changedKeys.size === 0) lastWrite = lastWrite.then(writeChanges)
     changedKeys.add(key)
-    if (!isWriting) writeChanges()
+    return lastWrite
   }
 }
 
@@ -77,8 +77,9 @@ export async function openBrowserDevice(scenarioName, { install, launch }) {
   markChanged = createChangeWriter(store, readValue)
 
   if (!settings) await install?.(device)
+  device.flush = () => markChanged(SETTINGS_KEY)
   // The settings have no change event.
-  setInterval(() => markChanged(SETTINGS_KEY), SETTINGS_WRITE_INTERVAL_MS)
+  setInterval(device.flush, SETTINGS_WRITE_INTERVAL_MS)
   await launch?.(device)
   return device
 }

@@ -1,20 +1,31 @@
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js'
+
 import { migrateDatabase } from '../../src/store/db/migrations'
 import { upsertNote } from '../../src/store/db/notesTable'
 import { insertRecording } from '../../src/store/db/recordingsTable'
 import { createDurationFields, createRecordingRow } from '../../src/store/recordings'
 import { EMPTY_NOTE_VALUES } from '../../src/tools/noteValues'
 import { createRecordingFileName } from '../../src/tools/recordingFileNames'
+import { remuxAdtsToM4a } from '../../src/tools/remux'
 import { createAdtsFile, createWavFile } from '../device/audioBytes'
-import { createM4aFile } from '../device/m4aBytes'
 import { DOCUMENT_DIRECTORY } from '../device/memoryDisk'
 import { createFakeDb } from '../fakes/fakeDb'
 import { createLevelHistory } from './scriptedLevels'
 
-const AUDIO_FACTORIES = { AAC: createAdtsFile, M4A: createM4aFile, WAV: createWavFile }
+async function createRemuxedFile({ durationMs }) {
+  const bytes = createAdtsFile({ durationMs })
+  const chunks = []
+  await remuxAdtsToM4a({
+    source: { sizeBytes: bytes.length, readBytes: async (start, end) => bytes.slice(start, end) },
+    appendBytes: async chunk => chunks.push(chunk)
+  })
+  return concatBytes(...chunks)
+}
+
+const AUDIO_FACTORIES = { AAC: createAdtsFile, M4A: createRemuxedFile, WAV: createWavFile }
 
 async function computeSha256(bytes) {
-  const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes))
-  return [...digest].map(byte => byte.toString(16).padStart(2, '0')).join('')
+  return bytesToHex(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)))
 }
 
 async function addRecording({ db, disk }, { id, startedAt }, { bytes, ...fields }) {

@@ -21,3 +21,6 @@ export async function press(page, ...names) {
 export const openCalendar = page => getControl(page, 'Calendar', 'tab').click()
 
 export const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).last()
+
+/** Resolves once the simulated device is stored, so that a reload keeps its latest state. */
+export const waitForStorage = page => page.evaluate(() => window.preview.device.flush())

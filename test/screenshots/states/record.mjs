@@ -1,4 +1,4 @@
-import { getControl, getVisibleText, press } from '../../e2e/preview.mjs'
+import { getControl, getVisibleText, press, waitForStorage } from '../../e2e/preview.mjs'
 
 const waitForText = (page, text) => getVisibleText(page, text).waitFor()
 
@@ -79,7 +79,7 @@ export const STATES = [
     async reach(page) {
       await press(page, 'Write entry')
       await getControl(page, 'Description', 'textbox').fill('Half a sent')
-      await page.waitForTimeout(500)
+      await waitForStorage(page)
       await page.reload()
       await waitForText(page, 'Finish the note')
     }
