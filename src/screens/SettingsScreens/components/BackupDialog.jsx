@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { formatFileSize } from '../../../i18n/formatters'
 import { closeBackup, saveBackup, selectBackupState, shareBackup } from '../../../store/backup'
 import { useStyles } from '../../../styles'
-import { Button, Dialog, FieldError, Notice } from '../../../ui'
+import { Dialog, FieldError, Notice } from '../../../ui'
 import { PercentProgress } from './PercentProgress'
 import { describeError } from './describeError'
 
@@ -14,12 +13,27 @@ function ReadyDialog({ status, file, onClose }) {
   const styles = useStyles(createStyles)
   const dispatch = useDispatch()
   const isSaving = status === 'saving'
+  const actions = [
+    {
+      variant: 'primary',
+      icon: 'tray-arrow-down',
+      label: t(isSaving ? 'backup.ready.saving' : 'backup.ready.save'),
+      onPress: () => dispatch(saveBackup())
+    },
+    {
+      variant: 'tonal',
+      icon: 'share-variant-outline',
+      label: t('backup.ready.share'),
+      onPress: () => dispatch(shareBackup())
+    },
+    { label: t('general.cancel'), onPress: onClose }
+  ]
 
   return (
     <Dialog
       title={t('backup.ready.title')}
       message={t('backup.ready.message')}
-      actions={[{ label: t('general.cancel'), disabled: isSaving, onPress: onClose }]}
+      actions={actions.map(action => ({ ...action, disabled: isSaving, style: styles.action }))}
       onDismiss={onClose}
     >
       <Notice
@@ -34,21 +48,6 @@ function ReadyDialog({ status, file, onClose }) {
         }
       />
       <FieldError message={status === 'saveFailed' && t('backup.ready.saveFailed')} />
-      <View style={styles.buttons}>
-        <Button
-          icon="tray-arrow-down"
-          label={t(isSaving ? 'backup.ready.saving' : 'backup.ready.save')}
-          disabled={isSaving}
-          onPress={() => dispatch(saveBackup())}
-        />
-        <Button
-          variant="tonal"
-          icon="share-variant-outline"
-          label={t('backup.ready.share')}
-          disabled={isSaving}
-          onPress={() => dispatch(shareBackup())}
-        />
-      </View>
     </Dialog>
   )
 }
@@ -90,5 +89,8 @@ export function BackupDialog({ onRetry, onCancel }) {
 }
 
 function createStyles({ spacing }) {
-  return { buttons: { gap: spacing(1), paddingTop: spacing(0.5) } }
+  // One action on each line, aligned with the dialog's text.
+  return {
+    action: { flexGrow: 1, flexBasis: '80%', marginHorizontal: spacing(1.5), marginTop: spacing(1) }
+  }
 }
