@@ -98,6 +98,17 @@ describe('making a backup', () => {
     expect(listCachedFiles(phone)).toEqual([])
   })
 
+  it('refuses a diary that a restore would refuse for its size', async () => {
+    const phone = await createPhone()
+    phone.device.database.execute(
+      `WITH RECURSIVE numbers (id) AS (SELECT 0 UNION ALL SELECT id + 1 FROM numbers LIMIT 100001)
+        INSERT INTO notes (id, noiseStart, createdAt, updatedAt, createdAtMs, searchText)
+        SELECT id, '', '', '', 0, '' FROM numbers`
+    )
+    await phone.store.dispatch(createBackup())
+    expect(getBackupState(phone).error.code).toBe('tooManyEntries')
+  })
+
   it('fails if an audio file changes size while it is archived', async () => {
     const diary = buildDiary()
     const path = `/app/documents/${diary.recordings[0].fileName}`

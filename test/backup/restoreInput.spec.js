@@ -1,5 +1,6 @@
 import { strFromU8, strToU8, zipSync } from 'fflate'
 
+import { i18n } from '../../src/i18n/i18n'
 import { applyRestore } from '../../src/store/backup'
 import { corruptZipEntry, editManifest, removeEntry, replaceEntry, rezip } from './archiveEdits'
 import {
@@ -91,6 +92,7 @@ describe('a file that cannot be restored', () => {
     const phone = await createPhone({ recordings: [buildRecording(9)], notes: [buildNote(9)] })
     const before = snapshotDiary(phone)
     expect(await restore(phone, createBytes())).toMatchObject({ error: { code } })
+    expect(i18n.exists(`backup.restore.failed.${code}.message`)).toBe(true)
     expect(snapshotDiary(phone)).toEqual(before)
     expect(listCachedFiles(phone)).toEqual([])
   })

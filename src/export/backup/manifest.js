@@ -13,16 +13,13 @@ const listWrittenEntries = notes => notes.filter(note => note?.recordingId === n
 export const countEntries = ({ recordings, notes }) =>
   recordings.length + listWrittenEntries(notes).length
 
+// The two omitted columns of a recording are derived from `startedAt`.
+const encodeRow = ({ startedAtMs, localDate, ...row }) => `\n${JSON.stringify(row)}`
+
 /** Yields diary.json as consecutive byte chunks, with one row on each line. */
 export function* encodeManifest({ createdAt, settings, recordings, notes, files }) {
   const encoder = new TextEncoder()
-  const sections = {
-    settings,
-    // Both omitted columns are derived from `startedAt`.
-    recordings: recordings.map(({ startedAtMs, localDate, ...recording }) => recording),
-    notes,
-    files
-  }
+  const sections = { settings, recordings, notes, files }
 
   yield encoder.encode(
     `{\n"format": "${FORMAT_NAME}",\n"version": ${FORMAT_VERSION},\n"createdAt": "${createdAt}"`
@@ -30,7 +27,7 @@ export function* encodeManifest({ createdAt, settings, recordings, notes, files 
   for (const [name, rows] of Object.entries(sections)) {
     yield encoder.encode(`,\n"${name}": [`)
     for (let index = 0; index < rows.length; index += ROWS_PER_CHUNK) {
-      const lines = rows.slice(index, index + ROWS_PER_CHUNK).map(row => `\n${JSON.stringify(row)}`)
+      const lines = rows.slice(index, index + ROWS_PER_CHUNK).map(encodeRow)
       yield encoder.encode(`${index > 0 ? ',' : ''}${lines.join(',')}`)
     }
     yield encoder.encode('\n]')
