@@ -1,10 +1,14 @@
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { Keyboard, ScrollView, View, useWindowDimensions } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 
 import { useStyles } from '../styles'
 import { Button } from './Button'
 import { Text } from './Text'
+
+const MAXIMUM_WIDTH = 400
+const MINIMUM_SIDE_MARGIN = 16
 
 /**
  * Mount it to show it. `actions` are the props of its buttons. Android back and a tap outside call
@@ -13,6 +17,14 @@ import { Text } from './Text'
 export function Dialog({ title, message, actions, onDismiss, style, children }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
+  // Paper's iOS surface applies `maxWidth` only to its inner view, so the width is computed.
+  const width = Math.min(MAXIMUM_WIDTH, useWindowDimensions().width - 2 * MINIMUM_SIDE_MARGIN)
+
+  // A Portal is not a window, so the keyboard would stay open over the buttons.
+  useEffect(() => {
+    Keyboard.dismiss()
+  }, [])
+
   return (
     <Portal>
       <Modal
@@ -21,7 +33,7 @@ export function Dialog({ title, message, actions, onDismiss, style, children }) 
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('general.dismiss')}
         style={styles.frame}
-        contentContainerStyle={[styles.surface, style]}
+        contentContainerStyle={[styles.surface, { width }, style]}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
@@ -42,10 +54,8 @@ export function Dialog({ title, message, actions, onDismiss, style, children }) 
 
 function createStyles({ colors, colorScheme, spacing }) {
   return {
-    frame: { alignItems: 'center', padding: spacing(2) },
+    frame: { alignItems: 'center', paddingVertical: spacing(2) },
     surface: {
-      width: '100%',
-      maxWidth: 400,
       maxHeight: '100%',
       borderRadius: 28,
       backgroundColor: colorScheme === 'dark' ? colors.raisedSurface : colors.surface

@@ -3,10 +3,12 @@ import { View } from 'react-native'
 import { useStyles } from '../styles'
 import { Icon } from './Icon'
 import { Text } from './Text'
+import { useAnnouncement } from './useAnnouncement'
 
 /** An inline message. With `isError`, a screen reader announces it. */
 export function Notice({ icon, title, message, isError, style, children }) {
   const styles = useStyles(createStyles)
+  useAnnouncement(isError && (title ?? message))
   return (
     <View
       role={isError ? 'alert' : undefined}

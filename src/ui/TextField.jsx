@@ -24,7 +24,11 @@ export function TextField({ label, counter, error, multiline, onBlur, ...props }
             {label}
           </Text>
           {Boolean(counter) && (
-            <Text variant="label" color={error ? 'error' : 'secondaryText'}>
+            <Text
+              variant="label"
+              color={error ? 'error' : 'secondaryText'}
+              maxFontSizeMultiplier={1.3}
+            >
               {counter}
             </Text>
           )}

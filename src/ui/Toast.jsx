@@ -5,11 +5,13 @@ import { useStyles } from '../styles'
 import { Button } from './Button'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
+import { useAnnouncement } from './useAnnouncement'
 
 /** `action` is the props of an optional button. */
 export function Toast({ message, action, onDismiss }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
+  useAnnouncement(message)
   return (
     <View role="status" style={styles.root}>
       <Text variant="small" maxFontSizeMultiplier={1.4} style={styles.message}>
@@ -43,7 +45,8 @@ function createStyles({ colors, radii, spacing }) {
       borderColor: colors.outline,
       backgroundColor: colors.raisedSurface
     },
-    message: { flexGrow: 1, flexBasis: 130, paddingVertical: spacing(1) },
+    // A message that does not fit beside the buttons takes its own row.
+    message: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing(1), paddingRight: spacing(1) },
     buttons: { flexDirection: 'row', alignItems: 'center' }
   }
 }

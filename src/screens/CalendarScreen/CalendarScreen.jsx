@@ -128,6 +128,6 @@ function createStyles({ spacing }) {
     exportButton: { marginRight: spacing(1.5) },
     header: { gap: spacing(1.5), paddingTop: spacing(0.5) },
     emptyMonth: { paddingTop: spacing(4) },
-    footer: { paddingTop: spacing(1.5) }
+    footer: { paddingTop: spacing(1.5), paddingBottom: spacing(0.75) }
   }
 }

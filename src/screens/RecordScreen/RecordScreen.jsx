@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { checkMicrophone, selectCapture, startMeter, stopMeter } from '../../store/capture'
+import { useIsCramped } from '../../styles'
 import { IconButton, Notice } from '../../ui'
 import { Screen, useIsAppActive } from '../components'
 import { CaptureControls } from './components/CaptureControls'
@@ -18,6 +19,7 @@ export function RecordScreen({ navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { microphonePermission, recorderError, isSilenced, status } = useSelector(selectCapture)
+  const isCramped = useIsCramped()
   const isFocused = useIsFocused()
   const isVisible = useIsAppActive() && isFocused
   const isGranted = microphonePermission === 'granted'
@@ -35,6 +37,9 @@ export function RecordScreen({ navigation }) {
     }
   }, [dispatch, isGranted, isVisible])
 
+  // With very large text it scrolls with the meter, which leaves both more room.
+  const formatSelector = <FormatSelector disabled={isUnavailable || status !== 'idle'} />
+
   return (
     <Screen
       isTab
@@ -51,7 +56,7 @@ export function RecordScreen({ navigation }) {
       }
       footer={
         <>
-          <FormatSelector disabled={isUnavailable || status !== 'idle'} />
+          {!isCramped && formatSelector}
           <CaptureReadout isUnavailable={isUnavailable} />
           <CaptureControls isUnavailable={isUnavailable} />
         </>
@@ -68,6 +73,7 @@ export function RecordScreen({ navigation }) {
       <OngoingNoiseCard />
       {isFocused && <DraftNotice />}
       <MeterPanel isVisible={isVisible} />
+      {isCramped && formatSelector}
       <LowStorageDialog />
     </Screen>
   )

@@ -46,7 +46,7 @@ export function SearchScreen({ navigation }) {
           onChangeText={setText}
         />
         {entries.length > 0 && (
-          <Text aria-live="polite" variant="label" color="secondaryText">
+          <Text accessibilityLiveRegion="polite" variant="label" color="secondaryText">
             {hasMore
               ? t('calendar.search.limited', { count: MAX_SEARCH_RESULTS })
               : t('general.entryCount', { count: entries.length })}

@@ -103,7 +103,7 @@ export function useListContentStyle() {
 }
 
 function createStyles({ colors, maxContentWidth, screenMargin, spacing }) {
-  const listContent = { paddingHorizontal: screenMargin, paddingBottom: spacing(1.5) }
+  const listContent = { paddingHorizontal: screenMargin, paddingBottom: spacing(0.75) }
   return {
     root: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
     column: { flex: 1, width: '100%', maxWidth: maxContentWidth },
@@ -113,7 +113,7 @@ function createStyles({ colors, maxContentWidth, screenMargin, spacing }) {
     footer: {
       gap: spacing(1),
       paddingHorizontal: screenMargin,
-      paddingTop: spacing(1),
+      paddingTop: spacing(0.75),
       paddingBottom: spacing(1.5),
       backgroundColor: colors.background
     }

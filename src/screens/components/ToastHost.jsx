@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { dismissToast, selectVisibleToast } from '../../store/toasts'
@@ -19,12 +19,10 @@ export function ToastHost() {
   const toast = useSelector(selectVisibleToast)
 
   useEffect(() => {
-    if (!toast) return
-    AccessibilityInfo.announceForAccessibility(t(toast.messageKey, toast.values))
-    if (toast.isPersistent) return
+    if (!toast || toast.isPersistent) return
     const timer = setTimeout(() => dispatch(dismissToast(toast.id)), TOAST_TIMEOUT_MS)
     return () => clearTimeout(timer)
-  }, [dispatch, t, toast])
+  }, [dispatch, toast])
 
   if (!toast) return null
 

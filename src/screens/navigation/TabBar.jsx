@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 
 import { useStyles } from '../../styles'
 import { Icon, Text, Touchable } from '../../ui'
@@ -8,6 +8,9 @@ const TABS = {
   Record: { icon: 'microphone', labelKey: 'record.tab' },
   Calendar: { icon: 'calendar-month', labelKey: 'calendar.title' }
 }
+
+// iOS has no trait for a tab, and VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation()
@@ -20,7 +23,7 @@ export function TabBar({ state, navigation, insets }) {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

@@ -79,6 +79,9 @@ export const STATES = [
     async reach(page) {
       await press(page, 'Write entry')
       await getControl(page, 'Description', 'textbox').fill('Half a sent')
+      await page.waitForFunction(() =>
+        window.preview.device.keyValues.get('persist:noteDrafts')?.includes('Half a sent')
+      )
       await waitForStorage(page)
       await page.reload()
       await waitForText(page, 'Finish the note')

@@ -2,15 +2,16 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { useStyles } from '../../../styles'
+import { useIsCramped, useStyles } from '../../../styles'
 import { Button, Divider, Text, useFormatters } from '../../../ui'
 
 export function DayHeader({ date, onWriteEntry }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
+  const isCramped = useIsCramped()
   const { formatWeekdayAndDay } = useFormatters()
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !isCramped && styles.row]}>
       <Text role="heading" variant="strong" style={styles.date}>
         {formatWeekdayAndDay(date)}
       </Text>
@@ -37,15 +38,13 @@ export function EmptyDay({ isLoading }) {
 function createStyles({ colors, radii, spacing }) {
   return {
     header: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'space-between',
+      alignItems: 'flex-start',
       paddingHorizontal: spacing(0.5),
       borderTopLeftRadius: radii.card,
       borderTopRightRadius: radii.card,
       backgroundColor: colors.surface
     },
+    row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     date: { flexShrink: 1, paddingLeft: spacing(1.5), paddingVertical: spacing(1.625) },
     empty: {
       borderBottomLeftRadius: radii.card,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Calendar } from 'react-native-calendars'
 
-import { useStyles } from '../../../styles'
+import { useIsCramped, useStyles } from '../../../styles'
 import { addMonthsToDate } from '../../../tools/dateRanges'
 import { getFirstWeekday, listWeekdays } from '../../../tools/firstWeekday'
 import { Button, Card, IconButton, Text, usePhone } from '../../../ui'
@@ -16,6 +16,7 @@ const NoHeader = () => null
 export function MonthCard({ month, today, selectedDate, daySummaries, onShowMonth, onSelectDate }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
+  const isCramped = useIsCramped()
   const { formatters, locale } = usePhone()
 
   const markedDates = Object.fromEntries(
@@ -25,8 +26,8 @@ export function MonthCard({ month, today, selectedDate, daySummaries, onShowMont
 
   return (
     <Card isFlush style={styles.root}>
-      <View style={styles.header}>
-        <Text variant="heading" aria-live="polite" style={styles.title}>
+      <View style={[styles.header, !isCramped && styles.row]}>
+        <Text variant="heading" accessibilityLiveRegion="polite" style={styles.title}>
           {formatters.formatMonth(month)}
         </Text>
         <View style={styles.controls}>
@@ -78,14 +79,17 @@ function createStyles({ spacing }) {
   return {
     root: { paddingTop: spacing(0.5), paddingBottom: spacing(1) },
     header: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'flex-end',
       paddingLeft: spacing(2)
     },
-    title: { flexGrow: 1, paddingVertical: spacing(1) },
-    controls: { flexDirection: 'row' },
+    // The title wraps instead of the row, so the arrows stay put from month to month.
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      minHeight: 50
+    },
+    title: { flexShrink: 1 },
+    controls: { flexDirection: 'row', justifyContent: 'flex-end' },
     // Matches the library's side padding.
     weekdays: { flexDirection: 'row', paddingHorizontal: 5, paddingBottom: spacing(0.5) },
     weekday: { flex: 1 }

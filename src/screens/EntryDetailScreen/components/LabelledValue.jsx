@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native'
 
 import { Dot, Text } from '../../../ui'
 
-export function LabelledValue({ label, value, dotColor, ...textProps }) {
+export function LabelledValue({ label, value, dotColor, style, ...textProps }) {
   return (
-    <View accessible style={styles.root}>
+    <View accessible style={[styles.root, style]}>
       <Text variant="label" color="secondaryText">
         {label}
       </Text>

@@ -53,5 +53,4 @@ export function MeterPanel({ isVisible }) {
   )
 }
 
-// The footer's own padding separates the panel from the controls.
-const styles = StyleSheet.create({ root: { flexGrow: 1, marginBottom: -8 } })
+const styles = StyleSheet.create({ root: { flexGrow: 1 } })

@@ -26,7 +26,7 @@ export function RecordButton({ disabled }) {
       contentStyle={[styles.content, isBusy && styles.busy]}
     >
       {showsStop ? (
-        <View style={styles.stopSquare} />
+        <View style={[styles.stopSquare, { borderRadius: size / 11 }]} />
       ) : (
         <View style={[styles.disc, disabled && styles.disabledDisc]}>
           <Icon name="microphone" size={size * 0.38} color={disabled ? 'secondaryText' : 'text'} />
@@ -51,6 +51,6 @@ function createStyles({ colors, radii, spacing }) {
       backgroundColor: RECORDING_COLOR
     },
     disabledDisc: { backgroundColor: colors.outline },
-    stopSquare: { width: '50%', height: '50%', borderRadius: 9, backgroundColor: RECORDING_COLOR }
+    stopSquare: { width: '50%', height: '50%', backgroundColor: RECORDING_COLOR }
   }
 }
