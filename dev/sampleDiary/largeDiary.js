@@ -7,15 +7,23 @@ const ENTRY_INTERVAL_MS = 2 * HOUR_MS
 const FRAMES_PER_TWO_SECONDS = 86
 const SMALLEST_FRAME_BYTES = 13
 
+/** Two seconds of silent ADTS in 1.5 kB. `index` goes in a frame's padding, to make the hash unique. */
+export function createUniqueAudio(index) {
+  const bytes = createAdtsFrames(FRAMES_PER_TWO_SECONDS, SMALLEST_FRAME_BYTES + 4)
+  new DataView(bytes.buffer).setUint32(SMALLEST_FRAME_BYTES, index)
+  return bytes
+}
+
 /** `count` entries, about one every two hours up to now, with very small audio files. */
 export function createLargeDiaryEntries(count) {
   const notes = createSampleEntries().map(({ note: { noiseStart, noiseEnd, ...note } }) => note)
   return Array.from({ length: count }, (_, index) => {
     const startedAtMs = Date.now() - (index + 0.5 + getJitter(index) / 2) * ENTRY_INTERVAL_MS
-    // Bytes 13 and above of a frame are padding, which makes each file's hash unique.
-    const bytes = createAdtsFrames(FRAMES_PER_TWO_SECONDS, SMALLEST_FRAME_BYTES + 4)
-    new DataView(bytes.buffer).setUint32(SMALLEST_FRAME_BYTES, index)
-    const recording = { bytes, durationMs: 2000, peakLevel: 50 + (index % 60) }
+    const recording = {
+      bytes: createUniqueAudio(index),
+      durationMs: 2000,
+      peakLevel: 50 + (index % 60)
+    }
     return {
       startedAt: createTimestamp(Math.round(startedAtMs)),
       recording: index % 5 === 4 ? undefined : recording,
