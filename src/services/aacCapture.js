@@ -7,6 +7,8 @@ import {
 } from 'react-native-nitro-sound'
 
 const METERING_INTERVAL_SECONDS = 0.1
+// The library gives no cause when the recorder stops by itself. A call does not stop it on Android.
+const INTERRUPTION_REASON = Platform.OS === 'ios' ? 'call' : 'microphoneError'
 
 function getAudioOptions(format) {
   // iOS release builds can corrupt an options object. The patch makes these values its defaults,
@@ -35,8 +37,7 @@ export async function startAacCapture({ path, format, onLevel, onError }) {
 
   sound.setSubscriptionDuration(METERING_INTERVAL_SECONDS)
   sound.addRecordBackListener(({ isRecording, currentMetering, currentPosition }) => {
-    // Only iOS reports that the recorder stopped by itself, and it gives no cause.
-    if (isRecording === false) onError('call')
+    if (isRecording === false) onError(INTERRUPTION_REASON)
     else if (isMeterReady)
       onLevel({ dbfs: currentMetering, elapsedMs: Math.round(currentPosition) })
     isMeterReady = true

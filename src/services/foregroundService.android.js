@@ -7,8 +7,10 @@ import notifee, {
   EventType
 } from '@notifee/react-native'
 import pLimit from 'p-limit'
+import { AppState } from 'react-native'
 
 import { createEmitter } from '../tools/emitter'
+import { CodedError } from '../tools/errors'
 
 const CHANNEL_ID = 'recording'
 const NOTIFICATION_ID = 'recording'
@@ -75,6 +77,11 @@ export function createForegroundService() {
       importance: AndroidImportance.LOW,
       vibration: false
     })
+
+    // Android 14 would throw inside notifee's service, which ends the process.
+    if (AppState.currentState === 'background') {
+      throw new CodedError('appInBackground', 'A microphone service needs a visible app to start')
+    }
 
     if (!activeRun) {
       activeRun = {}

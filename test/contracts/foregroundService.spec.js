@@ -1,4 +1,4 @@
-import { Platform } from 'react-native'
+import { AppState, Platform } from 'react-native'
 
 import { createFakeForegroundService } from '../../dev/fakes/fakeForegroundService'
 import { createForegroundService } from '../../src/services/foregroundService'
@@ -25,6 +25,10 @@ function setUpAdapter() {
   startMockProcess(device)
   return { device, service: createForegroundService() }
 }
+
+beforeEach(() => {
+  AppState.currentState = 'active'
+})
 
 describeContract('foregroundService', IMPLEMENTATIONS, setUp => {
   it('leaves nothing running when it is stopped while starting', async () => {
@@ -95,6 +99,12 @@ if (Platform.OS === 'android') {
       answerPrompt('granted')
       await flushPromises()
       expect(device.foregroundService).toBeNull()
+    })
+
+    it('refuses to start in the background, which would crash the app', async () => {
+      const { service } = setUpAdapter()
+      AppState.currentState = 'background'
+      await expect(service.start(OPTIONS)).rejects.toMatchObject({ code: 'appInBackground' })
     })
 
     it('finishes its background task at the stop', async () => {

@@ -224,6 +224,12 @@ describe(`recorder adapter on ${Platform.OS}`, () => {
       })
     })
 
+    it('reports a recorder that fails during an AAC recording', async () => {
+      await recordFor('AAC', 200)
+      await interruptCapture('microphoneError')
+      expect(interruptions).toEqual([{ reason: 'microphoneError' }])
+    })
+
     it('reports nothing when the disk fills during an AAC recording', async () => {
       device.disk.setFreeBytes(10_000)
       await recordFor('AAC', 2000)

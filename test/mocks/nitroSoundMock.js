@@ -40,10 +40,10 @@ function createRecorderMethods(device) {
 
   function onInterrupt(reason) {
     applyInterruptionCause(device, reason)
-    if (!isAndroid) {
+    if (!isAndroid || reason === 'microphoneError') {
       capture.release()
       listener?.({ isRecording: false, currentPosition: 0 })
-    } else if (reason === 'call' || reason === 'microphoneError') {
+    } else if (reason === 'call') {
       capture.mute()
     } else {
       capture.stopWriting()

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native'
+import { AppState, Platform } from 'react-native'
 
 import { defineProcessState, getMockDevice } from './mockDevice'
 
@@ -70,6 +70,11 @@ export default {
     // On a phone, either of these crashes the app.
     if (!state.channelIds.has(notification.android.channelId)) throw new Error('Bad notification')
     if (device.microphone.permission !== 'granted') throw new Error('SecurityException')
+    // Android 14 throws in the service, after this call has resolved.
+    if (!device.foregroundService && AppState.currentState === 'background') {
+      device.killProcess()
+      return
+    }
 
     if (!device.foregroundService) startService(device, state, notification)
     const isVisible = device.notifications.permission === 'granted'

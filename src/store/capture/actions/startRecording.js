@@ -17,7 +17,7 @@ import { createSession } from '../session'
 import { updatePermission } from './microphonePermission'
 import { listenToRecorder } from './recorderEvents'
 import { setAutoStop } from './setAutoStop'
-import { closeRecorder } from './stopRecording'
+import { closeForegroundService, closeRecorder } from './stopRecording'
 import { syncMeter } from './syncMeter'
 
 const LOW_STORAGE_BYTES = 50_000_000
@@ -53,7 +53,7 @@ function checkFreeSpace({ format, ignoresLowStorage }) {
 }
 
 /** A recording without the service continues while the app is visible. */
-function startForegroundService({ startedAtMs }) {
+function startForegroundService() {
   return async (dispatch, getState, { foregroundService, t }) => {
     try {
       await foregroundService.start({
@@ -61,7 +61,7 @@ function startForegroundService({ startedAtMs }) {
         title: t('capture.notification.title'),
         body: t('capture.notification.body'),
         stopLabel: t('capture.notification.stop'),
-        startedAtMs
+        startedAtMs: Date.now()
       })
     } catch {
       dispatch(showToast({ messageKey: 'capture.start.foregroundOnly', isPersistent: true }))
@@ -72,6 +72,8 @@ function startForegroundService({ startedAtMs }) {
 function openSession({ chosenFormat, supportsAdts }) {
   return async (dispatch, getState, services) => {
     const { db, player, recorder, captureRuntime } = services
+    // First, because Android refuses the service once the user has locked the screen.
+    const serviceStarted = dispatch(startForegroundService())
     // On iOS, playback silences a recording.
     await player.stop().catch(() => {})
     // From here on, every recorder event belongs to the recording.
@@ -87,12 +89,12 @@ function openSession({ chosenFormat, supportsAdts }) {
     dispatch(captureStarted({ recordingId, startedAt, format: chosenFormat }))
     dispatch(setAutoStop(selectCapture(getState()).autoStopMs))
     dispatch(diaryChanged())
-    await dispatch(startForegroundService(recording))
+    await serviceStarted
   }
 }
 
 function handleStartFailure({ code }) {
-  return async (dispatch, getState, { recorder, captureRuntime }) => {
+  return async (dispatch, getState, { recorder, foregroundService, captureRuntime }) => {
     const { session } = captureRuntime
     if (session) {
       session.isStopRequested = true
@@ -103,6 +105,7 @@ function handleStartFailure({ code }) {
       captureRuntime.session = null
       dispatch(diaryChanged())
     }
+    await closeForegroundService(foregroundService)
 
     if (code === 'recorderUnavailable' || code === 'recorderBusy') {
       dispatch(recorderErrorChanged(code))

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native'
+import { AppState, Platform } from 'react-native'
 
 import { FIRST_FILE_STEM, advanceTime, launchPhone } from '../../../../test/durability/testPhone'
 import { createWavFile } from '../../../../dev/device/audioBytes'
@@ -8,6 +8,7 @@ import { dismissLowStorageWarning, startRecording, stopRecording } from '..'
 let phone
 
 beforeEach(async () => {
+  AppState.currentState = 'active'
   phone = await launchPhone()
 })
 
@@ -38,6 +39,17 @@ it('runs the foreground service on Android only', async () => {
 
   const expectedTitle = Platform.OS === 'android' ? 'Recording noise' : undefined
   expect(phone.device.foregroundService?.title).toBe(expectedTitle)
+})
+
+it('runs the foreground service if the screen locks while the recorder starts', async () => {
+  phone.faults.intercept(({ name, run }) => {
+    if (name === 'recorder.startRecording') AppState.currentState = 'background'
+    return run()
+  })
+
+  await phone.start()
+
+  expect(Boolean(phone.device.foregroundService)).toBe(Platform.OS === 'android')
 })
 
 it('makes one recording for a double tap', async () => {
@@ -161,6 +173,14 @@ describe('after a failure', () => {
     })
     expect(phone.listRecordings()).toEqual([])
     expect(phone.listFileNames()).toEqual([])
+  })
+
+  it('stops the foreground service if the recorder refuses', async () => {
+    phone.device.microphone.isAvailable = false
+
+    await phone.start()
+
+    expect(phone.device.foregroundService).toBeNull()
   })
 
   it('says so if the row cannot be inserted', async () => {

@@ -23,6 +23,8 @@ function stopWithRetry(stop) {
 
 export const closeRecorder = recorder => stopWithRetry(() => recorder.stopRecording())
 
+export const closeForegroundService = service => stopWithRetry(() => service.stop())
+
 /**
  * Records M4A directly from now on if the recorder wrote something other than ADTS. Resolves to the
  * changes that the recording needs.
@@ -69,7 +71,7 @@ function closeSession(session, cause) {
     await closeRecorder(recorder)
     const toast = await dispatch(saveSession(session, cause))
     // Last, because the service keeps the process alive.
-    await stopWithRetry(() => foregroundService.stop())
+    await closeForegroundService(foregroundService)
 
     captureRuntime.session = null
     dispatch(captureEnded())
