@@ -2,6 +2,7 @@ import { errorCodes, keepLocalCopy, pick, saveDocuments } from '@react-native-do
 
 import { CodedError } from '../tools/errors'
 import { createFiles } from './files'
+import { isStorageFull } from './freeSpace'
 
 // The library copies a picked file to `<cache directory>/<UUID>/<fileName>`.
 const COPY_DIRECTORY_NAME = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i
@@ -35,6 +36,8 @@ export function createDocumentPicker() {
     // No type filter: a renamed file, or one from a cloud drive, can have any type.
     const document = await openDialog(() => pick({ mode: 'import' }))
     if (!document) return null
+    // On Android the library crashes the app if it cannot create the copy's directory.
+    if (await isStorageFull()) throw new CodedError('storageFull', `No space for ${document.name}`)
 
     const [copy] = await keepLocalCopy({
       files: [{ uri: document.uri, fileName: COPY_FILE_NAME }],

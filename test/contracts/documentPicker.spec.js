@@ -36,9 +36,15 @@ describeContract('documentPicker', factories, setUp => {
     await expect(service.pickFile()).rejects.toMatchObject({ code: 'emptyFile' })
   })
 
-  it('leaves no partial copy when the disk fills', async () => {
+  it('rejects when the disk is already full', async () => {
     const { device, service } = setUpPick()
-    device.disk.setFreeBytes(1)
+    device.disk.setFreeBytes(0)
+    await expect(service.pickFile()).rejects.toMatchObject({ code: 'storageFull' })
+  })
+
+  it('leaves no partial copy when the disk fills', async () => {
+    const { device, service } = setUpPick({ ...DOCUMENT, bytes: new Uint8Array(3_000_000) })
+    device.disk.setFreeBytes(2_000_000)
     await expect(service.pickFile()).rejects.toMatchObject({ name: 'CodedError' })
     expect(device.disk.listFilePaths('/app/cache')).toEqual([])
   })

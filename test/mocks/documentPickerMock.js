@@ -20,13 +20,15 @@ export async function pick() {
   return [{ uri, name, size: bytes.length, error: null }]
 }
 
-/** Always resolves. On Android a failure leaves a partial file, whose path it does not report. */
+/** Never rejects. On Android a failure leaves a partial file, whose path it does not report. */
 export async function keepLocalCopy({ files: [{ uri: sourceUri, fileName }] }) {
   const { disk, pickedDocument } = getMockDevice()
   const directory = `${CACHE_DIRECTORY}/${isAndroid ? randomUUID() : randomUUID().toUpperCase()}`
   const path = `${directory}/${fileName}`
   const createFailure = copyError => [{ status: 'error', sourceUri, copyError }]
 
+  // Android throws outside the promise if it cannot create the directory, which ends the process.
+  if (isAndroid && disk.getFreeBytes() === 0) throw new Error('Failed to create directory')
   disk.makeDirectory(directory)
   try {
     disk.write(path, pickedDocument.bytes)
