@@ -10,14 +10,14 @@ function getTextScale(element, fontScale) {
 }
 
 function scaleText(fontScale) {
-  for (const element of document.querySelectorAll('#root div[dir], #root h1, input, textarea')) {
-    if (element.dataset.isScaled) continue
-    element.dataset.isScaled = true
+  for (const element of document.querySelectorAll('#root [dir]')) {
+    // A size that differs from the last scaled one was set by a render.
+    if (element.style.fontSize === element.dataset.scaledSize) continue
     const { fontSize, lineHeight } = getComputedStyle(element)
     const scale = getTextScale(element, fontScale)
-    if (scale === 1) continue
     element.style.fontSize = `${parseFloat(fontSize) * scale}px`
     element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`
+    element.dataset.scaledSize = element.style.fontSize
   }
 }
 
@@ -25,6 +25,7 @@ function scaleText(fontScale) {
 export function simulateFontScale(fontScale) {
   Dimensions.get('window').fontScale = fontScale
   new MutationObserver(() => scaleText(fontScale)).observe(document.body, {
+    attributeFilter: ['style'],
     childList: true,
     subtree: true
   })

@@ -17,6 +17,8 @@ export const SCREEN_STATES = modules.flatMap(module => module.STATES)
 export async function showState(page, { scenario, reach }, options) {
   await openPreview(page, scenario, options)
   await reach(page)
+  // A colour that is halfway through a transition would fail the contrast check.
+  await page.addStyleTag({ content: '* { transition: none !important }' })
   await page.evaluate(() => document.fonts.ready)
   await page.mouse.move(0, 0)
 }

@@ -1,4 +1,10 @@
-import { advanceTime, launchOnDevice, prepareDevice, press } from '../../../test/support/renderApp'
+import {
+  advanceTime,
+  launchOnDevice,
+  prepareDevice,
+  press,
+  setAppState
+} from '../../../test/support/renderApp'
 
 // React calls the DevTools hook after each commit. It must exist before the renderer loads.
 jest.mock('react-test-renderer', () => {
@@ -22,6 +28,10 @@ function listRenderRoots(fiber) {
   return names
 }
 
+afterEach(() => {
+  delete global.onReactCommit
+})
+
 /** Starts a recording whose level varies below its peak, and stops just after a timer tick. */
 async function startVaryingRecording() {
   const device = await prepareDevice()
@@ -41,6 +51,16 @@ it('renders only the reading of the meter for a level sample', async () => {
   await advanceTime(500)
 
   expect([...componentNames]).toEqual(['MeterReading'])
+})
+
+it('renders nothing while recording in the background', async () => {
+  await startVaryingRecording()
+  await setAppState('background')
+  global.onReactCommit = jest.fn()
+
+  await advanceTime(3000)
+
+  expect(global.onReactCommit).not.toHaveBeenCalled()
 })
 
 it('dispatches no Redux action for a level sample', async () => {

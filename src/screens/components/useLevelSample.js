@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react'
 import { useDispatch } from 'react-redux'
 
 import { subscribeToLevels } from '../../store/capture'
+import { useIsAppActive } from './useIsAppActive'
 
 /**
  * Returns `selectValue(sample)` for the latest level sample, or `initialValue` before the first.
@@ -9,9 +10,12 @@ import { subscribeToLevels } from '../../store/capture'
  */
 export function useLevelSample(selectValue, initialValue) {
   const dispatch = useDispatch()
+  const isAppActive = useIsAppActive()
   const [value, setValue] = useState(initialValue)
 
   useEffect(() => {
+    // In the background Android queues each render's view updates, and applies them all on return.
+    if (!isAppActive) return
     let previousValue
     return dispatch(
       subscribeToLevels(sample => {
@@ -20,7 +24,7 @@ export function useLevelSample(selectValue, initialValue) {
         previousValue = nextValue
       })
     )
-  }, [dispatch, selectValue])
+  }, [dispatch, isAppActive, selectValue])
 
   return value
 }
