@@ -13,7 +13,13 @@ import {
   launchPhone,
   listCachedFiles
 } from './backupHarness'
-import { buildDiary, buildNote, buildRecording, computeSha256 } from './diaryRows'
+import {
+  buildDiary,
+  buildNote,
+  buildRecording,
+  buildWrittenEntry,
+  computeSha256
+} from './diaryRows'
 
 const getLastBackupAt = ({ store }) => selectPreferences(store.getState()).lastBackupAt
 
@@ -37,6 +43,11 @@ describe('the archive', () => {
     const recording = buildRecording(0, { sha256: null })
     const { files } = readManifest(await createArchive({ recordings: [recording] }))
     expect(files[0].sha256).toBe(computeSha256(recording.audio))
+  })
+
+  it.each([500, 1001])('has each of %i rows once', async rowCount => {
+    const notes = Array.from({ length: rowCount }, (_, index) => buildWrittenEntry(index))
+    expect(readManifest(await createArchive({ notes })).notes).toEqual(notes)
   })
 
   it('leaves out the recording in progress and its note', async () => {

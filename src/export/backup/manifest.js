@@ -1,12 +1,10 @@
 // A manifest is the contents of diary.json: `{ createdAt, settings, recordings, notes, files }`.
 import { CodedError } from '../../tools/errors'
 import { getLocalDate } from '../../tools/timestamps'
-import { checkEntryCount } from './limits'
+import { checkEntryCount, checkManifestSize } from './limits'
 import { FORMAT_NAME, FORMAT_VERSION, manifestSchema } from './manifestSchema'
 
 export const MANIFEST_FILE_NAME = 'diary.json'
-
-const ROWS_PER_CHUNK = 500
 
 const listWrittenEntries = notes => notes.filter(note => note?.recordingId === null)
 
@@ -16,23 +14,41 @@ export const countEntries = ({ recordings, notes }) =>
 // The two omitted columns of a recording are derived from `startedAt`.
 const encodeRow = ({ startedAtMs, localDate, ...row }) => `\n${JSON.stringify(row)}`
 
-/** Yields diary.json as consecutive byte chunks, with one row on each line. */
-export function* encodeManifest({ createdAt, settings, recordings, notes, files }) {
+/**
+ * Streams diary.json to `writeBytes`, with one row on each line. Await `writeRows(section, rows)` one
+ * or more times for each section in turn, then `finish()`, which resolves to the size in bytes.
+ */
+export function createManifestWriter(createdAt, writeBytes) {
+  const header = `{\n"format": "${FORMAT_NAME}",\n"version": ${FORMAT_VERSION},\n"createdAt": "${createdAt}"`
   const encoder = new TextEncoder()
-  const sections = { settings, recordings, notes, files }
+  let sizeBytes = 0
+  let openSection = null
+  let hasRows = false
 
-  yield encoder.encode(
-    `{\n"format": "${FORMAT_NAME}",\n"version": ${FORMAT_VERSION},\n"createdAt": "${createdAt}"`
-  )
-  for (const [name, rows] of Object.entries(sections)) {
-    yield encoder.encode(`,\n"${name}": [`)
-    for (let index = 0; index < rows.length; index += ROWS_PER_CHUNK) {
-      const lines = rows.slice(index, index + ROWS_PER_CHUNK).map(encodeRow)
-      yield encoder.encode(`${index > 0 ? ',' : ''}${lines.join(',')}`)
-    }
-    yield encoder.encode('\n]')
+  async function writeText(text) {
+    const bytes = encoder.encode(text)
+    sizeBytes += bytes.length
+    checkManifestSize(sizeBytes)
+    await writeBytes(bytes)
   }
-  yield encoder.encode('\n}\n')
+
+  return {
+    async writeRows(section, rows) {
+      if (section !== openSection) {
+        await writeText(`${openSection ? '\n]' : header},\n"${section}": [`)
+        openSection = section
+        hasRows = false
+      }
+      if (rows.length === 0) return
+      await writeText(`${hasRows ? ',' : ''}${rows.map(encodeRow).join(',')}`)
+      hasRows = true
+    },
+
+    async finish() {
+      await writeText('\n]\n}\n')
+      return sizeBytes
+    }
+  }
 }
 
 function parseJson(bytes) {

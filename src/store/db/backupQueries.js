@@ -1,21 +1,40 @@
 import { parseNoteRow } from './notesTable'
 import { parseRecordingRow } from './recordingsTable'
-import { listSettingRows } from './settingsTable'
 
-/** Resolves to every row except the recording in progress and its note. Call it in a transaction. */
-export async function readDiaryRows(db) {
-  const recordings = await db.execute(
-    `SELECT * FROM recordings WHERE status != 'recording' ORDER BY startedAtMs, id`
+const PAGE_SIZE = 500
+
+/** Awaits `visitPage(rows)` at least once, for consecutive pages of the rows that meet `condition`. */
+async function visitPages(db, { table, condition, parseRow }, visitPage) {
+  let rows = []
+  do {
+    const result = await db.execute(
+      `SELECT rowid AS rowNumber, * FROM ${table} WHERE rowid > ? AND ${condition}
+        ORDER BY rowid LIMIT ${PAGE_SIZE}`,
+      [rows.at(-1)?.rowNumber ?? 0]
+    )
+    rows = result.rows
+    await visitPage(rows.map(row => parseRow(row)))
+  } while (rows.length === PAGE_SIZE)
+}
+
+// The next three leave out the recording in progress and its note.
+
+export async function countFinishedEntries(db) {
+  const { rows } = await db.execute(
+    'SELECT COUNT(*) AS entryCount FROM diaryEntries WHERE NOT isInProgress'
   )
-  const notes = await db.execute(
-    `SELECT notes.* FROM notes LEFT JOIN recordings ON recordings.id = notes.recordingId
-      WHERE recordings.status IS NOT 'recording' ORDER BY notes.createdAtMs, notes.id`
-  )
-  return {
-    recordings: recordings.rows.map(parseRecordingRow),
-    notes: notes.rows.map(row => parseNoteRow(row)),
-    settings: await listSettingRows(db)
-  }
+  return rows[0].entryCount
+}
+
+export function visitRecordingPages(db, visitPage) {
+  const condition = `status != 'recording'`
+  return visitPages(db, { table: 'recordings', condition, parseRow: parseRecordingRow }, visitPage)
+}
+
+export function visitNotePages(db, visitPage) {
+  const condition = `(recordingId IS NULL OR
+    recordingId NOT IN (SELECT id FROM recordings WHERE status = 'recording'))`
+  return visitPages(db, { table: 'notes', condition, parseRow: parseNoteRow }, visitPage)
 }
 
 /** Resolves to the columns that identify each recording and its audio. */

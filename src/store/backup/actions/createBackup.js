@@ -1,14 +1,10 @@
-import {
-  MANIFEST_FILE_NAME,
-  checkEntryCount,
-  checkManifestSize,
-  countEntries,
-  encodeManifest
-} from '../../../export/backup'
+import { MANIFEST_FILE_NAME, checkEntryCount, createManifestWriter } from '../../../export/backup'
 import { getAudioPath } from '../../../tools/audioPaths'
 import { CodedError, throwIfAborted } from '../../../tools/errors'
+import { isRecordingFileName } from '../../../tools/recordingFileNames'
 import { createTimestamp } from '../../../tools/timestamps'
-import { readDiaryRows } from '../../db/backupQueries'
+import { countFinishedEntries, visitNotePages, visitRecordingPages } from '../../db/backupQueries'
+import { listSettingRows } from '../../db/settingsTable'
 import { createFailedState, selectBackupState, setBackupState } from '../backupSlice'
 import { throttleProgress } from '../progress'
 import { checkFreeSpace, createStagingPath, removeStagingPath } from '../staging'
@@ -25,12 +21,29 @@ function createArchiveName(createdAt) {
   return `earwitness-backup_${wallClock}.zip`
 }
 
-async function listAudioFiles(files, recordings) {
-  const directoryEntries = await files.listDirectory(files.documentDirectory)
-  const sizes = new Map(directoryEntries.map(entry => [entry.name, entry.sizeBytes]))
-  return recordings
-    .filter(({ fileName }) => sizes.has(fileName))
-    .map(({ fileName }) => ({ fileName, sizeBytes: sizes.get(fileName) }))
+async function listAudioFiles(files) {
+  return (await files.listDirectory(files.documentDirectory))
+    .filter(({ name }) => isRecordingFileName(name))
+    .map(({ name, sizeBytes }) => ({ fileName: name, sizeBytes }))
+}
+
+/** Resolves to `{ entryCount, missingAudioCount, audioFiles }` as of the rows that it writes. */
+async function writeDiaryRows(transaction, files, writer) {
+  const entryCount = await countFinishedEntries(transaction)
+  checkEntryCount(entryCount)
+  const filesOnDisk = await listAudioFiles(files)
+  await checkFreeSpace(files, sumSizes(filesOnDisk) + entryCount * ESTIMATED_BYTES_PER_ENTRY)
+
+  const recordingNames = new Set()
+  await writer.writeRows('settings', await listSettingRows(transaction))
+  await visitRecordingPages(transaction, recordings => {
+    recordings.forEach(recording => recordingNames.add(recording.fileName))
+    return writer.writeRows('recordings', recordings)
+  })
+  await visitNotePages(transaction, notes => writer.writeRows('notes', notes))
+
+  const audioFiles = filesOnDisk.filter(file => recordingNames.has(file.fileName))
+  return { entryCount, missingAudioCount: recordingNames.size - audioFiles.length, audioFiles }
 }
 
 /** Hashes the files as they are now. A row's own hash can be unset, or predate damage to its file. */
@@ -45,18 +58,6 @@ async function hashAudioFiles(files, audioFiles, { onProgress, signal }) {
   return hashedFiles
 }
 
-/** Resolves to the size of the file in bytes. */
-async function writeManifest(files, path, manifest, signal) {
-  let sizeBytes = 0
-  for (const chunk of encodeManifest(manifest)) {
-    throwIfAborted(signal)
-    sizeBytes += chunk.length
-    checkManifestSize(sizeBytes)
-    await files.appendBytes(path, chunk)
-  }
-  return sizeBytes
-}
-
 async function verifyArchiveSize(archiver, path, expectedBytes) {
   const sizeBytes = sumSizes(await archiver.listEntries(path))
   if (sizeBytes !== expectedBytes) {
@@ -66,17 +67,17 @@ async function verifyArchiveSize(archiver, path, expectedBytes) {
 
 async function writeBackup({ archiver, db, files }, { directory, onProgress, signal }) {
   const createdAt = createTimestamp()
-  const rows = await db.runTransaction(readDiaryRows)
-  const entryCount = countEntries(rows)
-  checkEntryCount(entryCount)
-  const audioFiles = await listAudioFiles(files, rows.recordings)
-  await checkFreeSpace(files, sumSizes(audioFiles) + entryCount * ESTIMATED_BYTES_PER_ENTRY)
-
-  const hashedFiles = await hashAudioFiles(files, audioFiles, { onProgress, signal })
   const manifestPath = `${directory}/${MANIFEST_FILE_NAME}`
-  const manifest = { createdAt, ...rows, files: hashedFiles }
+  const writer = createManifestWriter(createdAt, bytes => {
+    throwIfAborted(signal)
+    return files.appendBytes(manifestPath, bytes)
+  })
   await files.makeDirectory(directory)
-  const manifestBytes = await writeManifest(files, manifestPath, manifest, signal)
+  const { audioFiles, ...counts } = await db.runTransaction(transaction =>
+    writeDiaryRows(transaction, files, writer)
+  )
+  await writer.writeRows('files', await hashAudioFiles(files, audioFiles, { onProgress, signal }))
+  const manifestBytes = await writer.finish()
 
   const name = createArchiveName(createdAt)
   const path = `${directory}/${name}`
@@ -90,8 +91,7 @@ async function writeBackup({ archiver, db, files }, { directory, onProgress, sig
 
   const sizeBytes = await files.getSize(path)
   throwIfAborted(signal)
-  const missingAudioCount = rows.recordings.length - audioFiles.length
-  return { directory, name, path, createdAt, entryCount, missingAudioCount, sizeBytes }
+  return { directory, name, path, createdAt, sizeBytes, ...counts }
 }
 
 /** Makes the backup's file in a staging directory. The outcome is in `selectBackupState`. */
