@@ -10,7 +10,6 @@ export const darkColors = {
   primaryContainer: '#2A3468',
   onPrimaryContainer: '#DCE2FF',
   error: '#FF9C94',
-  onError: '#4A0F0A',
   errorContainer: '#3A1F21',
   scrim: 'rgba(0, 0, 0, 0.65)'
 }

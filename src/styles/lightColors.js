@@ -10,7 +10,6 @@ export const lightColors = {
   primaryContainer: '#E2E6FF',
   onPrimaryContainer: '#3446B8',
   error: '#B3261E',
-  onError: '#FFFFFF',
   errorContainer: '#FBE7E4',
   scrim: 'rgba(14, 17, 22, 0.5)'
 }

@@ -10,7 +10,7 @@ import {
 
 export const formatLocalDate = date => formatISO(date, { representation: 'date' })
 
-export function addDaysToDate(localDate, dayCount) {
+function addDaysToDate(localDate, dayCount) {
   return formatLocalDate(addDays(parseISO(localDate), dayCount))
 }
 

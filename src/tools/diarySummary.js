@@ -15,10 +15,20 @@ function countByType(entries) {
     .sort((first, second) => !first.noiseType - !second.noiseType || second.count - first.count)
 }
 
+/** `entryDayCount` counts the dates that have an entry. */
+export function countEntriesByKind(entries) {
+  const recordingCount = entries.filter(entry => entry.recording).length
+  return {
+    entryCount: entries.length,
+    recordingCount,
+    writtenEntryCount: entries.length - recordingCount,
+    entryDayCount: new Set(entries.map(entry => entry.localDate)).size
+  }
+}
+
 /**
  * Computes every figure that the screens and the PDF show for `entries`, the entries of `range`.
- * `entryDayCount` counts the dates that have an entry. `dayCount` counts the dates with noise, which
- * include those that a period reaches across midnight.
+ * `dayCount` counts the dates with noise, including those that a period reaches across midnight.
  */
 export function summarizeDiary(entries, { range, nightHours }) {
   const periods = entries.map(getEntryPeriod).filter(period => period.end)
@@ -26,19 +36,14 @@ export function summarizeDiary(entries, { range, nightHours }) {
     ...nightHours,
     range
   })
-  const entryDates = new Set(entries.map(entry => entry.localDate))
   const noiseDayIndexes = new Set([
-    ...[...entryDates].map(localDate => Date.parse(localDate) / DAY_MS),
+    ...entries.map(entry => Date.parse(entry.localDate) / DAY_MS),
     ...[...durationMsByHourIndex.keys()].map(hourIndex => Math.floor(hourIndex / 24))
   ])
-  const recordingCount = entries.filter(entry => entry.recording).length
 
   return {
     ...totals,
-    entryCount: entries.length,
-    recordingCount,
-    writtenEntryCount: entries.length - recordingCount,
-    entryDayCount: entryDates.size,
+    ...countEntriesByKind(entries),
     dayCount: noiseDayIndexes.size,
     hourlyMs: sumByWeekdayAndHour(durationMsByHourIndex),
     likelyWindow: findLikelyWindow(durationMsByHourIndex),

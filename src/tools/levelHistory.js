@@ -1,6 +1,6 @@
 import { downsampleLevels } from './levels'
 
-export const MAX_HISTORY_LENGTH = 240
+const MAX_HISTORY_LENGTH = 240
 
 // Four buckets or more for each output value keep the spans of the output nearly equal.
 const MAX_BUCKET_COUNT = MAX_HISTORY_LENGTH * 8

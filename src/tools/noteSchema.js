@@ -8,8 +8,7 @@ import { createTimestamp, getEpochMinute } from './timestamps'
 const timestampSchema = z.iso.datetime({ offset: true })
 const textSchema = z.string().max(MAX_NOTE_TEXT_LENGTH, 'note.errors.tooLong')
 
-/** The shape of a note's values. */
-export const noteValuesSchema = z.object({
+const noteValuesSchema = z.object({
   noiseStart: timestampSchema.nullable(),
   noiseEnd: timestampSchema.nullable(),
   isOngoing: z.boolean(),
@@ -46,12 +45,14 @@ function hasOwnTimes({ noiseStart, noiseEnd, isOngoing }, initialValues) {
 }
 
 /** An empty note on a recording is valid and removes the note. A new written entry cannot be empty. */
-export function createNoteFormSchema({ initialValues, isNewWrittenEntry }) {
+export function createNoteFormSchema({ initialValues, recording, isNewWrittenEntry }) {
   return noteValuesSchema.superRefine((values, context) => {
     const addIssue = ({ field, message }) =>
       context.addIssue({ code: 'custom', path: [field], message })
 
-    const timeError = findNoteTimeError(values, initialValues)
+    // A cleared start falls back to the recording's, so the end must not precede that.
+    const noiseStart = values.noiseStart ?? recording?.startedAt
+    const timeError = findNoteTimeError({ ...values, noiseStart }, initialValues)
     if (timeError) addIssue(timeError)
 
     if (isNewWrittenEntry && !hasOwnTimes(values, initialValues) && !hasNoteContent(values)) {

@@ -1,3 +1,5 @@
+import { getEpochMinute } from './timestamps'
+
 // A note's values are the fields that the user edits.
 export const EMPTY_NOTE_VALUES = {
   noiseStart: null,
@@ -11,7 +13,7 @@ export const EMPTY_NOTE_VALUES = {
   effectTags: []
 }
 
-export function hasNoteChoices({ noiseType, room, loudness, effectTags }) {
+function hasNoteChoices({ noiseType, room, loudness, effectTags }) {
   return Boolean(noiseType || room || loudness || effectTags.length > 0)
 }
 
@@ -40,4 +42,9 @@ export function getInitialNoteValues({ note, recording, defaultStart }) {
     description,
     effect
   }
+}
+
+/** Whether `note` was changed after the minute in which it was written. */
+export function wasNoteEdited({ createdAt, updatedAt }) {
+  return getEpochMinute(updatedAt) !== getEpochMinute(createdAt)
 }

@@ -53,7 +53,7 @@ export function fromPickerDate(date, reference) {
 }
 
 /** The wall-clock reading as milliseconds, for use with the UTC methods of Date. */
-export function getWallClockMs(timestamp) {
+function getWallClockMs(timestamp) {
   return Date.parse(timestamp) + getOffsetMs(timestamp)
 }
 

@@ -23,7 +23,7 @@ afterEach(() => jest.useRealTimers())
 export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs)
 
 /** Installs fake timers, and returns a simulated phone on which the app is not running yet. */
-export function createPhone({ now = '2027-01-16T02:14:09Z' } = {}) {
+function createPhone({ now = '2027-01-16T02:14:09Z' } = {}) {
   jest.useFakeTimers({ now: new Date(now) })
   const device = createTestDevice()
 

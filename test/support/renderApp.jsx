@@ -9,7 +9,7 @@ import { launchApp } from '../../src/store/launch'
 import { createTestDevice } from './testDevice'
 import { createTestServices } from './testServices'
 
-export const DEFAULT_NOW = '2027-01-18T20:30:00Z'
+const DEFAULT_NOW = '2027-01-18T20:30:00Z'
 
 // Long enough for queries, batched store updates and navigation to finish.
 const SETTLE_STEP_MS = 20

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useGetExportPreviewQuery } from '../../store/exports'
 import { useStyles } from '../../styles'
 import { EmptyState, QueryFallback, Text } from '../../ui'
-import { EntryRow, Screen, useListContentStyle } from '../components'
+import { EntryRow, Screen, openEntryNote, useListContentStyle } from '../components'
 
 /** The entries of the `range` param that have no effect noted. Each leaves the list once it has. */
 export function NoEffectScreen({ navigation, route }) {
@@ -13,10 +13,6 @@ export function NoEffectScreen({ navigation, route }) {
   const listContentStyle = useListContentStyle()
   const query = useGetExportPreviewQuery(route.params.range)
   const entries = query.data?.entriesWithoutEffect
-
-  function openNote({ id, recording }) {
-    navigation.navigate('Note', recording ? { recordingId: id } : { noteId: id })
-  }
 
   return (
     <Screen title={t('export.noEffect.title')} exit="close" layout="fill">
@@ -47,7 +43,7 @@ export function NoEffectScreen({ navigation, route }) {
               entry={entry}
               isFirst={index === 0}
               isLast={index === entries.length - 1}
-              onPress={openNote}
+              onPress={() => openEntryNote(navigation, entry)}
             />
           )}
         />

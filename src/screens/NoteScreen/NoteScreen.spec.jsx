@@ -42,6 +42,15 @@ describe('the times', () => {
     expect(listNoteRows(device)).toMatchObject([{ noiseEnd: null }])
   })
 
+  it('refuse an end before the recording once the start is cleared', async () => {
+    const { device } = await openRecordingNote()
+
+    await press('Clear start time')
+    await pickDate(device, /^Noise stopped/, '2027-01-18T01:00Z')
+
+    expect(screen.getByText(/cannot stop before/)).toBeOnTheScreen()
+  })
+
   it('are compared by the minute', async () => {
     const { device } = await openRecordingNote()
 
@@ -148,6 +157,15 @@ describe('the text', () => {
     expect(screen.getByText('2001 / 2000')).toBeOnTheScreen()
     expect(screen.getByLabelText('Effect on me').props.value).toHaveLength(2001)
     expect(listNoteRows(device)).toEqual([])
+  })
+
+  it('counts an emoji as one character', async () => {
+    await openRecordingNote()
+
+    await typeText('Effect on me', '🐕'.repeat(2000))
+
+    expect(screen.getByText('2000 / 2000')).toBeOnTheScreen()
+    expect(screen.queryByText(/over the limit/)).toBeNull()
   })
 
   it('is shown as typed, whatever it contains', async () => {

@@ -31,7 +31,11 @@ export function useNoteForm({ params, entry }) {
       noteId: entry?.note?.id ?? nanoid(),
       initialValues: values,
       draftValues: selectNoteDraftValues(store.getState(), params),
-      schema: createNoteFormSchema({ initialValues: values, isNewWrittenEntry: !entry })
+      schema: createNoteFormSchema({
+        initialValues: values,
+        recording: entry?.recording,
+        isNewWrittenEntry: !entry
+      })
     }
   })
 

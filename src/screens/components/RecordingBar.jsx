@@ -6,7 +6,7 @@ import { formatDuration } from '../../i18n/formatters'
 import { selectIsCapturing } from '../../store/capture'
 import { RECORDING_COLOR, useStyles } from '../../styles'
 import { Dot, Icon, Text, Touchable, VERTICAL_HIT_SLOP } from '../../ui'
-import { openTab } from './openTab'
+import { openTab } from './navigationActions'
 import { useElapsedMs } from './useLevelSample'
 
 /** Leads back to the Record tab while a recording is in progress. */

@@ -1,6 +1,6 @@
 export * from './EntryRow'
 export * from './Screen'
-export * from './openTab'
+export * from './navigationActions'
 export * from './useDiscardPrompt'
 export * from './useIsAppActive'
 export * from './useLevelSample'

@@ -2,7 +2,7 @@
 import { createTimestamp } from '../../tools/timestamps'
 import { createPlaceholders, pickColumns } from './sql'
 
-export const RECORDING_COLUMNS = [
+const RECORDING_COLUMNS = [
   'id',
   'fileName',
   'format',

@@ -4,7 +4,7 @@ import { getDiarySettings } from '../db/settingsTable'
 import { defineDiaryQuery, diaryApi } from './diaryApi'
 
 /** Resolves to the `summarizeDiary` result of `range`, with the `nightHours` that it used. */
-export async function getSummary(db, range) {
+async function getSummary(db, range) {
   const { nightHours } = await getDiarySettings(db)
   return { ...summarizeDiary(await listEntries(db, range), { range, nightHours }), nightHours }
 }

@@ -1,5 +1,6 @@
 import { estimateDocumentBytes } from '../../export/attachments'
 import { hasUnprintableNote } from '../../export/originalText'
+import { countEntriesByKind } from '../../tools/diarySummary'
 import { defineDiaryQuery, diaryApi } from '../diary'
 import { listExportEntries } from './exportEntries'
 
@@ -9,10 +10,7 @@ async function getExportPreview(services, range) {
   const entries = await listExportEntries(services, range)
   const recordedEntries = entries.filter(entry => entry.recording)
   return {
-    entryCount: entries.length,
-    recordingCount: recordedEntries.length,
-    writtenEntryCount: entries.length - recordedEntries.length,
-    entryDayCount: new Set(entries.map(entry => entry.localDate)).size,
+    ...countEntriesByKind(entries),
     unprintableEntryCount: entries.filter(hasUnprintableNote).length,
     documentBytes: estimateDocumentBytes(entries),
     attachableEntries: recordedEntries.filter(({ recording }) => !recording.isMissing),

@@ -6,7 +6,7 @@ import {
   listChoiceLabels
 } from '../../../i18n/entryText'
 import { i18n } from '../../../i18n/i18n'
-import { getEpochMinute } from '../../../tools/timestamps'
+import { wasNoteEdited } from '../../../tools/noteValues'
 import { getExportFileNames } from '../../exportFileNames'
 import { hasUnprintableNote } from '../../originalText'
 import { TEXT_STYLES } from '../pdfStyles'
@@ -52,8 +52,7 @@ function describeNoteHistory({ recording, note }, formatters) {
       time: formatters.formatTime(timestamp)
     })
   const written = describeAt(recording ? 'noteWritten' : 'writtenEntry', note.createdAt)
-  const isEdited = getEpochMinute(note.updatedAt) !== getEpochMinute(note.createdAt)
-  return isEdited ? `${written} ${describeAt('noteEdited', note.updatedAt)}` : written
+  return wasNoteEdited(note) ? `${written} ${describeAt('noteEdited', note.updatedAt)}` : written
 }
 
 /** The block under an entry's columns: its recording, then the remarks about its note. */

@@ -9,14 +9,14 @@ import {
   joinParts,
   listChoiceLabels
 } from '../../../i18n/entryText'
-import { getEpochMinute } from '../../../tools/timestamps'
+import { wasNoteEdited } from '../../../tools/noteValues'
 import { Button, Card, Text, useFormatters } from '../../../ui'
+import { openEntryNote } from '../../components'
 import { LabelledValue } from './LabelledValue'
 
 export function NoteCard({ entry }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const params = entry.recording ? { recordingId: entry.id } : { noteId: entry.id }
   return (
     <Card style={styles.root}>
       <View style={styles.header}>
@@ -25,7 +25,7 @@ export function NoteCard({ entry }) {
           variant="text"
           icon={entry.note ? 'pencil-outline' : 'plus'}
           label={t(entry.note ? 'detail.note.edit' : 'note.add')}
-          onPress={() => navigation.navigate('Note', params)}
+          onPress={() => openEntryNote(navigation, entry)}
         />
       </View>
       {entry.note ? (
@@ -44,7 +44,6 @@ function NoteFields({ entry }) {
   const periodLength = describePeriodLength(entry)
   const choices = joinParts(listChoiceLabels(note))
   const effect = describeEffect(note)
-  const wasEdited = getEpochMinute(note.updatedAt) !== getEpochMinute(note.createdAt)
 
   const describeMoment = (key, timestamp) =>
     t(key, { date: formatters.formatShortDate(timestamp), time: formatters.formatTime(timestamp) })
@@ -65,7 +64,7 @@ function NoteFields({ entry }) {
       <Text variant="caption" color="secondaryText">
         {joinParts([
           describeMoment('detail.note.writtenAt', note.createdAt),
-          wasEdited && describeMoment('detail.note.editedAt', note.updatedAt)
+          wasNoteEdited(note) && describeMoment('detail.note.editedAt', note.updatedAt)
         ])}
       </Text>
     </>

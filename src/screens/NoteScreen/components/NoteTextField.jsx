@@ -10,7 +10,8 @@ const COUNTER_THRESHOLD = MAX_NOTE_TEXT_LENGTH * 0.9
 export function NoteTextField({ name }) {
   const { t } = useTranslation()
   const { field, fieldState } = useController({ name, rules: { deps: ['description'] } })
-  const lengths = { length: field.value.length, limit: MAX_NOTE_TEXT_LENGTH }
+  // In code points, as zod counts them.
+  const lengths = { length: [...field.value].length, limit: MAX_NOTE_TEXT_LENGTH }
   return (
     <TextField
       multiline

@@ -1,5 +1,6 @@
 import { getReportedPeriod } from '../../../tools/entryPeriods'
 import { findNoteTimeError } from '../../../tools/noteSchema'
+import { createOpenAction } from '../../recordings'
 import { showToast } from '../../toasts'
 import { saveNote } from './saveNote'
 
@@ -16,12 +17,9 @@ export function endOngoingNoise(entry, noiseEnd) {
     try {
       const values = { ...note, isOngoing: false, noiseEnd }
       await dispatch(saveNote({ noteId: note.id, recordingId: note.recordingId, values }))
-      const action = {
-        labelKey: 'general.open',
-        screen: 'EntryDetail',
-        params: { entryId: entry.id }
-      }
-      dispatch(showToast({ messageKey: 'record.ongoing.ended', action }))
+      dispatch(
+        showToast({ messageKey: 'record.ongoing.ended', action: createOpenAction(entry.id) })
+      )
     } catch {
       dispatch(showToast({ messageKey: 'record.ongoing.failed' }))
     }
