@@ -50,6 +50,14 @@ export async function listNotes(db) {
   return rows.map(row => parseNoteRow(row))
 }
 
+/**
+ * Raises the limit of the connection's page cache from 2 MB to 32 MB. The indexes on ids and hashes
+ * are written at random positions, so a large restore would otherwise evict a page for each row.
+ */
+export async function enlargePageCache(db) {
+  await db.execute('PRAGMA cache_size = -32000')
+}
+
 /** Counts the entries made after `afterMs`, up to `untilMs`. Both halves read only an index range. */
 export async function countEntriesMadeBetween(db, afterMs, untilMs) {
   // `localDate` can be a day before the UTC date. The unary plus selects the index on createdAtMs.

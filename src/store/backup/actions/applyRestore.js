@@ -1,6 +1,7 @@
 import { planMerge } from '../../../export/backup'
 import { getAudioPath } from '../../../tools/audioPaths'
 import { CodedError } from '../../../tools/errors'
+import { enlargePageCache } from '../../db/backupQueries'
 import { upsertNote } from '../../db/notesTable'
 import { insertRecording, updateRecording } from '../../db/recordingsTable'
 import { upsertSetting } from '../../db/settingsTable'
@@ -41,6 +42,7 @@ function createStepCounter(plan, onProgress) {
 async function mergeBackup({ db, files }, { manifest, audioPaths }, onProgress) {
   const markerPath = getUnfinishedRestoreMarker(files)
   await files.makeDirectory(markerPath)
+  await enlargePageCache(db)
 
   const { plan, onStep } = await db.runTransaction(async transaction => {
     const local = await readLocalDiary(transaction, files, manifest)
