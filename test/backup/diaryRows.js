@@ -1,9 +1,8 @@
 // Builders of complete rows. `index` makes the id, the time and the audio of each one distinct.
 import { createHash } from 'node:crypto'
 
-import { EMPTY_NOTE_VALUES } from '../../src/tools/noteValues'
-import { createRecordingFileName } from '../../src/tools/recordingFileNames'
-import { HOUR_MS, addElapsedMs, createTimestamp, getLocalDate } from '../../src/tools/timestamps'
+import { HOUR_MS, createTimestamp } from '../../src/tools/timestamps'
+import { buildNoteRow, buildRecordingRow } from '../support/rows'
 
 const FIRST_START_MS = Date.UTC(2025, 0, 6, 1)
 
@@ -16,48 +15,27 @@ const getStart = index => createTimestamp(FIRST_START_MS + index * HOUR_MS, 0)
 
 /** `audio` is the bytes of the recording's file, or null for none. It is not a column. */
 export function buildRecording(index, fields = {}) {
-  const {
-    startedAt = getStart(index),
-    format = 'M4A',
-    audio = new TextEncoder().encode(`audio of recording ${index}`)
-  } = fields
-  return {
+  const { audio = new TextEncoder().encode(`audio of recording ${index}`) } = fields
+  return buildRecordingRow({
     id: `recording-${index}`,
-    fileName: createRecordingFileName({ startedAt, format }),
-    format,
-    targetFormat: null,
-    sampleRate: 44100,
-    channels: 1,
-    startedAt,
-    startedAtMs: Date.parse(startedAt),
-    localDate: getLocalDate(startedAt),
-    endedAt: addElapsedMs(startedAt, 5000),
+    startedAt: getStart(index),
     durationMs: 5000,
-    peakLevel: 91,
-    peakAmplitudeDbfs: -29.25,
-    levelHistory: [60, 91, 74],
-    silencedMs: 0,
     fileSizeBytes: audio?.length ?? 0,
     sha256: audio && computeSha256(audio),
     status: audio ? 'saved' : 'missingFile',
-    interruptionReason: null,
-    createdAt: startedAt,
-    updatedAt: startedAt,
     audio,
     ...fields
-  }
+  })
 }
 
 export function buildNote(index, fields) {
-  return {
-    ...EMPTY_NOTE_VALUES,
+  return buildNoteRow({
     id: `note-${index}`,
     recordingId: `recording-${index}`,
     description: `Note ${index}`,
     createdAt: EARLIER,
-    updatedAt: EARLIER,
     ...fields
-  }
+  })
 }
 
 export const buildWrittenEntry = (index, fields) =>
