@@ -1,8 +1,8 @@
 import { CodedError } from '../../tools/errors'
 
-export const MAX_ENTRY_COUNT = 100_000
+const MAX_ENTRY_COUNT = 100_000
 // diary.json is read as one base64 string, and a Hermes string holds at most 2^28 characters.
-export const MAX_MANIFEST_BYTES = 200_000_000
+const MAX_MANIFEST_BYTES = 200_000_000
 
 export function checkEntryCount(entryCount) {
   if (entryCount > MAX_ENTRY_COUNT) {

@@ -1,12 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native'
-import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsCapturing } from '../../store/capture'
 import { useStyles } from '../../styles'
-import { Button, EmptyState, LoadingState, Notice } from '../../ui'
+import { Button, EmptyState, LoadingState, Notice, useAnnouncement } from '../../ui'
 import { Screen, openTab } from '../components'
 import { PercentProgress } from './components/PercentProgress'
 import { RestoreChanges } from './components/RestoreChanges'
@@ -22,9 +21,7 @@ function RestoreStep({ icon, title, message, children, ...screenProps }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title)
-  }, [title])
+  useAnnouncement(title)
 
   return (
     <Screen title={t('backup.restore.action')} {...screenProps}>

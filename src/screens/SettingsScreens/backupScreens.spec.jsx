@@ -90,6 +90,11 @@ describe('the backup reminder', () => {
     expect(screen.getByText('10 entries are not in a backup')).toBeOnTheScreen()
   })
 
+  it('stops counting at 100 entries', async () => {
+    await openCalendarWithEntries(120)
+    expect(screen.getByText('100+ entries are not in a backup')).toBeOnTheScreen()
+  })
+
   it('starts a backup, and is gone once that is saved', async () => {
     await openCalendarWithEntries(10)
     await press('Back up', 'Save to files', 'Back')

@@ -77,7 +77,8 @@ function EntryTags({ recording, note }) {
           </Text>
         </View>
       )}
-      {!recording && note.room && (
+      {/* Without a description, the headline already lists the room. */}
+      {!recording && note.room && Boolean(note.description) && (
         <Text variant="small" color="secondaryText">
           {getChoiceLabel('room', note.room)}
         </Text>

@@ -58,17 +58,18 @@ export async function enlargePageCache(db) {
   await db.execute('PRAGMA cache_size = -32000')
 }
 
-/** Counts the entries made after `afterMs`, up to `untilMs`. Both halves read only an index range. */
-export async function countEntriesMadeBetween(db, afterMs, untilMs) {
+/** Counts the entries made after `afterMs`, up to `untilMs`. Reads at most `limit` index entries. */
+export async function countEntriesMadeBetween(db, { afterMs, untilMs, limit }) {
   // `localDate` can be a day before the UTC date. The unary plus selects the index on createdAtMs.
   const { rows } = await db.execute(
-    `SELECT
-      (SELECT COUNT(*) FROM recordings
+    `SELECT COUNT(*) AS entryCount FROM (
+      SELECT 1 FROM recordings
         WHERE localDate >= date(?1 / 1000, 'unixepoch', '-1 day')
-          AND startedAtMs > ?1 AND startedAtMs <= ?2) +
-      (SELECT COUNT(*) FROM notes
-        WHERE createdAtMs > ?1 AND createdAtMs <= ?2 AND +recordingId IS NULL) AS entryCount`,
-    [afterMs, untilMs]
+          AND startedAtMs > ?1 AND startedAtMs <= ?2
+      UNION ALL
+      SELECT 1 FROM notes WHERE createdAtMs > ?1 AND createdAtMs <= ?2 AND +recordingId IS NULL
+      LIMIT ?3)`,
+    [afterMs, untilMs, limit]
   )
   return rows[0].entryCount
 }

@@ -62,9 +62,40 @@ export const STATES = [
       await getVisibleText(page, 'Playback is off').waitFor()
     }
   },
+  {
+    name: 'entry-converting',
+    scenario: 'unusual',
+    async reach(page) {
+      await openCalendar(page)
+      await press(page, /Long note/)
+      await page.evaluate(() => {
+        const { device, store } = window.preview
+        const [{ id }] = device.database.execute(
+          'SELECT id FROM recordings WHERE peakLevel = 45'
+        ).rows
+        store.dispatch({
+          type: 'recordings/remuxProgressed',
+          payload: { recordingId: id, progress: 0.4 }
+        })
+      })
+      await getVisibleText(page, 'Converting to M4A').scrollIntoViewIfNeeded()
+    }
+  },
   defineState('patterns-filled', 'sample', [/^Patterns/], 'days with noise'),
   defineState('patterns-chart', 'sample', [/^Patterns/], 'What it is'),
   defineState('patterns-few-days', 'unusual', [/^Patterns/], 'No regular time yet'),
+  {
+    name: 'patterns-empty',
+    scenario: 'sample',
+    async reach(page) {
+      await openCalendar(page)
+      await press(page, /^Patterns/)
+      await page.evaluate(() => window.preview.device.database.execute('DELETE FROM recordings'))
+      await page.evaluate(() => window.preview.device.database.execute('DELETE FROM notes'))
+      await getControl(page, '14 days', 'radio').click()
+      await getVisibleText(page, 'Nothing in this period').waitFor()
+    }
+  },
   defineSearchState('search-prompt', '', 'Find an entry'),
   defineSearchState('search-results', 'bedroom bass', /\d+ entries$/),
   defineSearchState('search-no-match', 'trombone', 'No entries match')

@@ -24,7 +24,9 @@ export function BackupReminder() {
   return (
     <Card isFlush style={!isCramped && styles.row}>
       <Text variant="small" color="secondaryText" style={[styles.text, !isCramped && styles.grow]}>
-        {t('backup.reminder.title', { count: reminder.entryCount })}
+        {t(reminder.isLowerBound ? 'backup.reminder.atLeast' : 'backup.reminder.title', {
+          count: reminder.entryCount
+        })}
       </Text>
       <View style={[styles.row, styles.actions]}>
         <Button
