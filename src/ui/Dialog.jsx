@@ -14,7 +14,7 @@ const MINIMUM_SIDE_MARGIN = 16
  * Mount it to show it. `actions` are the props of its buttons. Android back and a tap outside call
  * `onDismiss`; without that prop the dialog cannot be dismissed.
  */
-export function Dialog({ title, message, actions, onDismiss, style, children }) {
+export function Dialog({ title, message, actions, onDismiss, children }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   // Paper's iOS surface applies `maxWidth` only to its inner view, so the width is computed.
@@ -33,12 +33,16 @@ export function Dialog({ title, message, actions, onDismiss, style, children }) 
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('general.dismiss')}
         style={styles.frame}
-        contentContainerStyle={[styles.surface, { width }, style]}
+        contentContainerStyle={[styles.surface, { width }]}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <ScrollView persistentScrollbar tabIndex={0} contentContainerStyle={styles.content}>
             <Text variant="heading">{title}</Text>
-            {Boolean(message) && <Text color="secondaryText">{message}</Text>}
+            {Boolean(message) && (
+              <Text color="secondaryText" maxFontSizeMultiplier={1.5}>
+                {message}
+              </Text>
+            )}
             {children}
           </ScrollView>
           <View style={styles.actions}>

@@ -67,7 +67,10 @@ export function Screen({
         <View style={styles.body}>
           {layout === 'fill' && children}
           {layout === 'scroll' && (
-            <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={0}
+              contentContainerStyle={[styles.content, !footer && styles.contentWithoutFooter]}
+            >
               {children}
             </ScrollView>
           )}
@@ -110,6 +113,7 @@ function createStyles({ colors, maxContentWidth, screenMargin, spacing }) {
     body: { flex: 1 },
     listContent,
     content: { ...listContent, flexGrow: 1, gap: spacing(1.5), paddingTop: spacing(0.5) },
+    contentWithoutFooter: { paddingBottom: screenMargin },
     footer: {
       gap: spacing(1),
       paddingHorizontal: screenMargin,
