@@ -17,10 +17,12 @@ export function ChoiceChips({ label, options, selectedValues, role = 'radio', on
   const [layouts, setLayouts] = useState({})
   const { x = 0, width = 0 } = layouts[selectedValues[0]] ?? {}
 
+  // Zero until the selection is out of view, so the first layout never moves the row under a finger.
+  const scrollX = rowWidth > 0 && x + width > rowWidth ? x - REVEAL_MARGIN : 0
+
   useEffect(() => {
-    if (wasTappedRef.current || rowWidth === 0) return
-    rowRef.current.scrollTo({ x: x + width > rowWidth ? x - REVEAL_MARGIN : 0, animated: false })
-  }, [x, width, rowWidth])
+    if (!wasTappedRef.current) rowRef.current.scrollTo({ x: scrollX, animated: false })
+  }, [scrollX])
 
   function handlePress(value) {
     wasTappedRef.current = true

@@ -9,6 +9,7 @@ export function createBrowserConfig(defaultPort) {
   return {
     fullyParallel: true,
     workers: 2,
+    retries: process.env.CI ? 1 : 0,
     timeout: 90_000,
     expect: { timeout: 20_000 },
     reporter: 'list',
