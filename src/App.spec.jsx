@@ -6,9 +6,9 @@ import {
   getControl,
   launchOnDevice,
   prepareDevice,
-  press,
+  pressControls,
   renderApp,
-  settle
+  flushUpdates
 } from '../test/support/renderApp'
 import { autoStopChanged } from './store/capture'
 import { setPreferences } from './store/preferences'
@@ -20,7 +20,7 @@ it('blocks on a database that cannot open, until Retry succeeds', async () => {
   expect(screen.getByText('Your diary could not be opened')).toBeOnTheScreen()
 
   device.database.isUnavailable = false
-  await press('Retry')
+  await pressControls('Retry')
 
   expect(getControl('Start recording')).toBeOnTheScreen()
 })
@@ -37,7 +37,7 @@ it('explains a database from a newer release', async () => {
 it('keeps recording through a render error, and recovers from it', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {})
   const { store } = await renderApp()
-  await press('Start recording')
+  await pressControls('Start recording')
   const setAutoStopAt = autoStopAt =>
     act(async () => store.dispatch(autoStopChanged({ autoStopMs: null, autoStopAt })))
 
@@ -47,7 +47,7 @@ it('keeps recording through a render error, and recovers from it', async () => {
 
   await setAutoStopAt(null)
   await advanceTime(3000)
-  await press('Back to Earwitness')
+  await pressControls('Back to Earwitness')
   expect(screen.getByText('00:03')).toBeOnTheScreen()
   consoleError.mockRestore()
 })
@@ -58,14 +58,14 @@ describe('the appearance', () => {
   async function renderWithAppearance(appearance) {
     const { store } = await renderApp()
     await act(async () => store.dispatch(setPreferences({ appearance })))
-    await settle()
+    await flushUpdates()
   }
 
   it('is dark on the Record tab and its sheets under the light setting', async () => {
     await renderWithAppearance('light')
     expect(getStatusBarStyle()).toBe('light-content')
 
-    await press('Write entry')
+    await pressControls('Write entry')
     expect(getStatusBarStyle()).toBe('light-content')
   })
 
@@ -75,7 +75,7 @@ describe('the appearance', () => {
   ])('follows the %s setting on the Calendar', async (appearance, expectedStyle) => {
     await renderWithAppearance(appearance)
 
-    await press('Calendar')
+    await pressControls('Calendar')
 
     expect(getStatusBarStyle()).toBe(expectedStyle)
   })

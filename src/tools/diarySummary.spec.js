@@ -20,8 +20,8 @@ function createEntry({ recorded, start = null, end = null, ...values }) {
   }
 }
 
-const summarize = (...entries) => summarizeDiary(entries.map(createEntry), OPTIONS)
-const getTotalMinutes = entry => summarize(entry).totalMs / MINUTE_MS
+const summarizeEntries = (...entries) => summarizeDiary(entries.map(createEntry), OPTIONS)
+const getTotalMinutes = entry => summarizeEntries(entry).totalMs / MINUTE_MS
 
 describe('the period of an entry', () => {
   const recorded = ['16T02:00', '16T02:01']
@@ -48,11 +48,15 @@ describe('the period of an entry', () => {
 })
 
 it('counts a written entry with no end as an entry and a day, with no minutes', () => {
-  expect(summarize({ start: '16T02:00' })).toMatchObject({ entryCount: 1, dayCount: 1, totalMs: 0 })
+  expect(summarizeEntries({ start: '16T02:00' })).toMatchObject({
+    entryCount: 1,
+    dayCount: 1,
+    totalMs: 0
+  })
 })
 
 it('counts both days of a period across midnight as days with noise', () => {
-  expect(summarize({ start: '15T23:00', end: '16T01:00' })).toMatchObject({
+  expect(summarizeEntries({ start: '15T23:00', end: '16T01:00' })).toMatchObject({
     dayCount: 2,
     entryDayCount: 1
   })
@@ -66,7 +70,7 @@ it('does not count a day outside the range', () => {
 })
 
 it('splits a period across midnight between the weekdays of the chart', () => {
-  const { hourlyMs } = summarize({ start: '15T23:40', end: '16T00:30' })
+  const { hourlyMs } = summarizeEntries({ start: '15T23:40', end: '16T00:30' })
 
   expect([hourlyMs[4][23], hourlyMs[5][0]]).toEqual([20 * MINUTE_MS, 30 * MINUTE_MS])
 })
@@ -74,7 +78,9 @@ it('splits a period across midnight between the weekdays of the chart', () => {
 it('counts types by descending count, with entries of no type last', () => {
   const types = [null, null, null, 'dog', 'music', 'music']
 
-  const { typeCounts } = summarize(...types.map(noiseType => ({ start: '16T02:00', noiseType })))
+  const { typeCounts } = summarizeEntries(
+    ...types.map(noiseType => ({ start: '16T02:00', noiseType }))
+  )
 
   expect(typeCounts).toEqual([
     { noiseType: 'music', count: 2 },
@@ -85,7 +91,7 @@ it('counts types by descending count, with entries of no type last', () => {
 
 describe('the likely window', () => {
   const findWindow = (...periods) =>
-    summarize(...periods.map(([start, end]) => ({ start, end }))).likelyWindow
+    summarizeEntries(...periods.map(([start, end]) => ({ start, end }))).likelyWindow
 
   it('is absent when two days support it', () => {
     expect(findWindow(['01T20:00', '01T22:00'], ['08T20:00', '08T22:00'])).toBeNull()

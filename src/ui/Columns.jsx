@@ -1,16 +1,16 @@
 import { Children } from 'react'
 import { View } from 'react-native'
 
-import { useIsCramped, useStyles } from '../styles'
+import { useIsNarrowLayout, useStyles } from '../styles'
 
 /** Lays its children out in equal columns, or stacks them when the text is too large for that. */
 export function Columns({ children }) {
   const styles = useStyles(createStyles)
-  const isCramped = useIsCramped()
+  const isNarrowLayout = useIsNarrowLayout()
   return (
-    <View style={[styles.root, !isCramped && styles.row]}>
+    <View style={[styles.root, !isNarrowLayout && styles.row]}>
       {Children.map(children, child => (
-        <View style={!isCramped && styles.column}>{child}</View>
+        <View style={!isNarrowLayout && styles.column}>{child}</View>
       ))}
     </View>
   )

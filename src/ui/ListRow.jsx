@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 
-import { useIsCramped, useStyles } from '../styles'
+import { useIsNarrowLayout, useStyles } from '../styles'
 import { Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
@@ -19,10 +19,10 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles(createStyles)
-  const isCramped = useIsCramped()
+  const isNarrowLayout = useIsNarrowLayout()
   const content = (
     <>
-      {icon && !isCramped && <Icon name={icon} color={iconColor} />}
+      {icon && !isNarrowLayout && <Icon name={icon} color={iconColor} />}
       <View style={styles.texts}>
         <Text variant={titleVariant} color={titleColor}>
           {title}

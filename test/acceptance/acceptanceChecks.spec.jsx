@@ -11,11 +11,11 @@ import {
   listEntryRows,
   pickDate,
   prepareDevice,
-  press,
+  pressControls,
   recordFor,
   relaunchApp,
   renderApp,
-  settle,
+  flushUpdates,
   typeText
 } from '../support/renderApp'
 
@@ -32,7 +32,7 @@ const listAudioPaths = device => device.disk.listFilePaths(DOCUMENT_DIRECTORY)
 it('1. Fresh install: the current month has no dots and says so', async () => {
   await renderApp()
 
-  await press('Calendar')
+  await pressControls('Calendar')
 
   expect(screen.getByText('January 2027')).toBeOnTheScreen()
   expect(screen.queryAllByLabelText(/\d+ entr(y|ies)$/)).toHaveLength(0)
@@ -43,10 +43,10 @@ it('2. Permission denied: Record is disabled and Open settings is offered', asyn
   const device = await prepareDevice()
   Object.assign(device.microphone, { permission: 'undetermined', promptResult: 'blocked' })
   await launchOnDevice(device)
-  await press('Allow microphone')
+  await pressControls('Allow microphone')
 
   await relaunchApp(device)
-  await press('Open settings')
+  await pressControls('Open settings')
 
   expect(getControl('Start recording')).toBeDisabled()
   expect(device.openedSettingsCount).toBe(1)
@@ -55,9 +55,9 @@ it('2. Permission denied: Record is disabled and Open settings is offered', asyn
 it('3. WAV recording saved: a 44.1 kHz file, listed as WAV and 00:10, with a dot on today', async () => {
   const { device } = await renderApp()
 
-  await press('WAV')
+  await pressControls('WAV')
   await recordFor(10_100)
-  await press('Calendar')
+  await pressControls('Calendar')
 
   const [path] = listAudioPaths(device)
   expect(path).toBe(`${DOCUMENT_DIRECTORY}/noise_2027-01-18_20-30-00.wav`)
@@ -82,12 +82,12 @@ it('4. Meter reacts: a clap raises the value, and changes the name and the colou
 
 it('5. Note during recording: the detail view shows its description', async () => {
   await renderApp()
-  await press('Start recording', 'Add note')
+  await pressControls('Start recording', 'Add note')
 
   await typeText('Description', 'Bass through the wall')
-  await press('Save')
+  await pressControls('Save')
   await advanceTime(2000)
-  await press('Stop recording', 'Open')
+  await pressControls('Stop recording', 'Open')
 
   expect(screen.getByText(TODAY)).toBeOnTheScreen()
   expect(screen.getByText('Bass through the wall')).toBeOnTheScreen()
@@ -95,16 +95,16 @@ it('5. Note during recording: the detail view shows its description', async () =
 
 it('6. Invalid note times: Save is blocked, and corrected times persist after a restart', async () => {
   const { device } = await renderApp({ entries: [createEntry('2027-01-18T02:14', 'Bass')] })
-  await press('Calendar', /Bass/, 'Edit')
+  await pressControls('Calendar', /Bass/, 'Edit')
 
   await pickDate(device, /^Noise stopped/, '2027-01-18T01:00Z')
-  await press('Save')
+  await pressControls('Save')
   expect(screen.getByText(/cannot stop before it started/)).toBeOnTheScreen()
 
   await pickDate(device, /^Noise stopped/, '2027-01-18T04:30Z')
-  await press('Save')
+  await pressControls('Save')
   await relaunchApp(device)
-  await press('Calendar', /Bass/)
+  await pressControls('Calendar', /Bass/)
 
   expect(screen.getByText('02:14 to 04:30 · 2 h 16 min')).toBeOnTheScreen()
 })
@@ -118,20 +118,20 @@ it('7. Calendar navigation: each day lists only its recordings, in time order', 
     ]
   })
 
-  await press('Calendar', 'Saturday 9 January 2027, 2 entries')
+  await pressControls('Calendar', 'Saturday 9 January 2027, 2 entries')
   expect(listEntryRows()).toEqual([
     expect.stringContaining('Early party'),
     expect.stringContaining('Late party')
   ])
 
-  await press('Tuesday 12 January 2027, 1 entry')
+  await pressControls('Tuesday 12 January 2027, 1 entry')
   expect(listEntryRows()).toEqual([expect.stringContaining('Drilling')])
 })
 
 it('8. Playback and seek: audio continues from the middle, and pause stops it', async () => {
   const entries = [createEntry('2027-01-18T02:14', 'Bass', { durationMs: 30_000 })]
   const { device } = await renderApp({ entries })
-  await press('Calendar', /Bass/, 'Play')
+  await pressControls('Calendar', /Bass/, 'Play')
 
   await dragSeekBar(0.5)
   expect(screen.getByText('00:15')).toBeOnTheScreen()
@@ -139,7 +139,7 @@ it('8. Playback and seek: audio continues from the middle, and pause stops it', 
   await advanceTime(2200)
   expect(screen.getByText('00:17')).toBeOnTheScreen()
 
-  await press('Pause')
+  await pressControls('Pause')
   await advanceTime(2000)
   expect(device.playback).toBeNull()
   expect(screen.getByText('00:17')).toBeOnTheScreen()
@@ -147,12 +147,12 @@ it('8. Playback and seek: audio continues from the middle, and pause stops it', 
 
 it('9. Delete cancel and confirm: only a confirmed delete removes the file, row and dot', async () => {
   const { device } = await renderApp({ entries: [createEntry('2027-01-18T02:14', 'Bass')] })
-  await press('Calendar', /Bass/)
+  await pressControls('Calendar', /Bass/)
 
-  await press('Delete', 'Cancel')
+  await pressControls('Delete', 'Cancel')
   expect(listAudioPaths(device)).toHaveLength(1)
 
-  await press('Delete', 'Delete')
+  await pressControls('Delete', 'Delete')
   expect(listAudioPaths(device)).toHaveLength(0)
   expect(device.database.execute('SELECT * FROM diaryEntries').rows).toEqual([])
   expect(getControl(TODAY)).toBeOnTheScreen()
@@ -167,8 +167,8 @@ it('10. PDF export: a PDF of three entries with their notes opens in the share s
     ]
   })
 
-  await press('Calendar', 'Export diary', 'Generate')
-  while (device.shareRequests.length === 0) await settle()
+  await pressControls('Calendar', 'Export diary', 'Generate')
+  while (device.shareRequests.length === 0) await flushUpdates()
 
   const { text } = readPdf(device.disk.read(device.shareRequests[0].paths[0]))
   expect(text).toMatch(/3 recordings.*Party upstairs.*Drilling at dawn.*Dog barking/s)
@@ -176,11 +176,11 @@ it('10. PDF export: a PDF of three entries with their notes opens in the share s
 
 it('11. Interrupted recording: it is marked interrupted, with its real duration', async () => {
   const { device } = await renderApp()
-  await press('Start recording')
+  await pressControls('Start recording')
   await advanceTime(7300)
 
   await relaunchApp(device)
-  await press('Calendar')
+  await pressControls('Calendar')
 
   expect(listEntryRows()).toEqual([expect.stringMatching(/00:07.*Interrupted/)])
 })
@@ -188,7 +188,7 @@ it('11. Interrupted recording: it is marked interrupted, with its real duration'
 it('12. Share with note: the audio is attached and the note is the message', async () => {
   const { device } = await renderApp({ entries: [createEntry('2027-01-18T02:14', 'Bass again')] })
 
-  await press('Calendar', /Bass/, 'Share')
+  await pressControls('Calendar', /Bass/, 'Share')
 
   expect(device.shareRequests).toMatchObject([
     { paths: listAudioPaths(device), message: expect.stringContaining('Bass again') }

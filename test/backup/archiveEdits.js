@@ -6,16 +6,17 @@ import { listZipEntries } from '../../dev/fakes/zipBytes'
 const LOCAL_HEADER_BYTES = 30
 
 /** `editEntries` maps an object of bytes by path to another. The result is deflated. */
-export const rezip = (archiveBytes, editEntries) => zipSync(editEntries(unzipSync(archiveBytes)))
+export const rewriteArchive = (archiveBytes, editEntries) =>
+  zipSync(editEntries(unzipSync(archiveBytes)))
 
 export const readManifest = archiveBytes =>
   JSON.parse(strFromU8(unzipSync(archiveBytes)['diary.json']))
 
 export const replaceEntry = (archiveBytes, path, bytes) =>
-  rezip(archiveBytes, entries => ({ ...entries, [path]: bytes }))
+  rewriteArchive(archiveBytes, entries => ({ ...entries, [path]: bytes }))
 
 export function removeEntry(archiveBytes, path) {
-  return rezip(archiveBytes, entries => {
+  return rewriteArchive(archiveBytes, entries => {
     delete entries[path]
     return entries
   })

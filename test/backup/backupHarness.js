@@ -60,7 +60,7 @@ export function pickArchive({ device, store }, bytes, options) {
 }
 
 /** Picks `bytes` and confirms. Resolves to the final state of the restore. */
-export async function restore(phone, bytes) {
+export async function restoreArchive(phone, bytes) {
   const stagedBackup = await pickArchive(phone, bytes)
   if (stagedBackup) await phone.store.dispatch(applyRestore(stagedBackup))
   return getRestoreState(phone)

@@ -2,7 +2,7 @@ import { createAdtsFile } from '../../dev/device/audioBytes'
 import { selectPreferences } from '../../src/store/preferences'
 import { resumePendingWork } from '../../src/store/recordings'
 import { readManifest } from './archiveEdits'
-import { createArchive, createPhone, restore, snapshotDiary } from './backupHarness'
+import { createArchive, createPhone, restoreArchive, snapshotDiary } from './backupHarness'
 import {
   EARLIER,
   LATER,
@@ -16,11 +16,11 @@ import {
 const FILE_NAME = 'noise_2025-01-06_01-00-00.m4a'
 const OTHER_AUDIO = new TextEncoder().encode('other audio')
 
-async function merge({ backup, local }) {
+async function mergeDiaries({ backup, local }) {
   const archive = await createArchive(backup)
   const phone = await createPhone(local)
   await phone.store.dispatch(resumePendingWork())
-  const state = await restore(phone, archive)
+  const state = await restoreArchive(phone, archive)
   expect(state.status).toBe('done')
   return { ...snapshotDiary(phone), changes: state.changes, phone, archive }
 }
@@ -41,7 +41,7 @@ const buildPendingRecording = fields =>
 
 describe('merging recordings', () => {
   it('matches a recording with another id by its SHA-256', async () => {
-    const { recordings, notes } = await merge({
+    const { recordings, notes } = await mergeDiaries({
       backup: buildNotedDiary(),
       local: { recordings: [buildRecording(7, { audio: buildRecording(0).audio })] }
     })
@@ -50,7 +50,7 @@ describe('merging recordings', () => {
   })
 
   it('matches by SHA-256 when neither row has a hash yet', async () => {
-    const { recordings } = await merge({
+    const { recordings } = await mergeDiaries({
       backup: { recordings: [buildRecording(0, { sha256: null })] },
       local: { recordings: [buildRecording(0, { id: 'adopted', sha256: null })] }
     })
@@ -59,12 +59,15 @@ describe('merging recordings', () => {
 
   it('keeps apart two recordings that have the same bytes', async () => {
     const recordings = [0, 1].map(index => buildRecording(index, { audio: OTHER_AUDIO }))
-    const merged = await merge({ backup: { recordings }, local: { recordings: [recordings[1]] } })
+    const merged = await mergeDiaries({
+      backup: { recordings },
+      local: { recordings: [recordings[1]] }
+    })
     expect(merged.recordings.map(({ id }) => id)).toEqual(['recording-0', 'recording-1'])
   })
 
   it('renames a recording whose file name belongs to another', async () => {
-    const { files } = await merge({
+    const { files } = await mergeDiaries({
       backup: { recordings: [buildRecording(0)] },
       local: { recordings: [buildRecording(0, { id: 'other', audio: OTHER_AUDIO })] }
     })
@@ -75,7 +78,7 @@ describe('merging recordings', () => {
   })
 
   it('does not give its audio to another recording whose file is missing', async () => {
-    const { files } = await merge({
+    const { files } = await mergeDiaries({
       backup: { recordings: [buildRecording(0)] },
       local: { recordings: [buildRecording(0, { id: 'other', audio: null })] }
     })
@@ -83,7 +86,7 @@ describe('merging recordings', () => {
   })
 
   it('puts back the audio of a recording whose file is missing', async () => {
-    const { recordings, files } = await merge({
+    const { recordings, files } = await mergeDiaries({
       backup: { recordings: [buildRecording(0)] },
       local: { recordings: [buildRecording(0, { audio: null })] }
     })
@@ -92,12 +95,12 @@ describe('merging recordings', () => {
   })
 
   it('remuxes a restored recording that was awaiting it', async () => {
-    const { recordings } = await merge({ backup: { recordings: [buildPendingRecording()] } })
+    const { recordings } = await mergeDiaries({ backup: { recordings: [buildPendingRecording()] } })
     expect(recordings).toMatchObject([{ fileName: FILE_NAME, format: 'M4A', targetFormat: null }])
   })
 
   it.each(['recording-0', 'another-id'])('does not add AAC that is M4A here, as %s', async id => {
-    const { recordings, files } = await merge({
+    const { recordings, files } = await mergeDiaries({
       backup: { recordings: [buildPendingRecording()] },
       local: { recordings: [buildPendingRecording({ id })] }
     })
@@ -106,7 +109,7 @@ describe('merging recordings', () => {
   })
 
   it('replaces a missing M4A with the AAC that it was made from', async () => {
-    const { recordings, files } = await merge({
+    const { recordings, files } = await mergeDiaries({
       backup: { recordings: [buildPendingRecording()] },
       local: { recordings: [buildRecording(0, { audio: null })] }
     })
@@ -121,7 +124,7 @@ describe('merging notes', () => {
     ['this phone', EARLIER, LATER, 'From this phone'],
     ['this phone, by instant', '2025-03-01T12:00:00.000+09:00', EARLIER, 'From this phone']
   ])('keeps the later edit when it is on %s', async (name, backupTime, localTime, description) => {
-    const { notes } = await merge({
+    const { notes } = await mergeDiaries({
       backup: buildNotedDiary({ description: 'From the backup', updatedAt: backupTime }),
       local: buildNotedDiary({ id: 'local', description: 'From this phone', updatedAt: localTime })
     })
@@ -129,7 +132,7 @@ describe('merging notes', () => {
   })
 
   it('matches written entries by id', async () => {
-    const { notes } = await merge({
+    const { notes } = await mergeDiaries({
       backup: { notes: [buildWrittenEntry(0, { description: 'Edited', updatedAt: LATER })] },
       local: { notes: [buildWrittenEntry(0), buildWrittenEntry(1)] }
     })
@@ -137,7 +140,7 @@ describe('merging notes', () => {
   })
 
   it('gives a written entry back to the recording that it lost', async () => {
-    const { notes } = await merge({
+    const { notes } = await mergeDiaries({
       backup: buildNotedDiary(),
       local: { notes: [buildWrittenEntry(0, { description: 'Edited', updatedAt: LATER })] }
     })
@@ -145,7 +148,7 @@ describe('merging notes', () => {
   })
 
   it('keeps a note attached when the backup has it as a written entry', async () => {
-    const { notes } = await merge({
+    const { notes } = await mergeDiaries({
       backup: { notes: [buildWrittenEntry(0, { description: 'Edited', updatedAt: LATER })] },
       local: buildNotedDiary()
     })
@@ -153,7 +156,7 @@ describe('merging notes', () => {
   })
 
   it('keeps a written entry apart when its former recording has a new note', async () => {
-    const { notes } = await merge({
+    const { notes } = await mergeDiaries({
       backup: buildNotedDiary({ description: 'Edited', updatedAt: LATER }),
       local: {
         recordings: [buildRecording(0)],
@@ -172,7 +175,7 @@ describe('merging settings', () => {
     [LATER, EARLIER, 21],
     [EARLIER, LATER, 23]
   ])('keeps the later of %s and %s', async (backupTime, localTime, expectedHour) => {
-    const { settings } = await merge({
+    const { settings } = await mergeDiaries({
       backup: { settings: [buildNightHours(21, backupTime)] },
       local: { settings: [buildNightHours(23, localTime)] }
     })
@@ -184,7 +187,7 @@ describe('after a merge', () => {
   const getLastBackupAt = ({ store }) => selectPreferences(store.getState()).lastBackupAt
 
   it('reports each kind of change', async () => {
-    const { changes } = await merge({
+    const { changes } = await mergeDiaries({
       backup: buildDiary(),
       local: { recordings: [buildRecording(0, { audio: null })] }
     })
@@ -197,12 +200,12 @@ describe('after a merge', () => {
   })
 
   it('counts a backup of the whole diary as the last backup', async () => {
-    const { phone, archive } = await merge({ backup: buildDiary() })
+    const { phone, archive } = await mergeDiaries({ backup: buildDiary() })
     expect(getLastBackupAt(phone)).toBe(readManifest(archive).createdAt)
   })
 
   it('does not count a backup that lacks an entry of this phone', async () => {
-    const { phone } = await merge({
+    const { phone } = await mergeDiaries({
       backup: buildDiary(),
       local: { notes: [buildWrittenEntry(9)] }
     })

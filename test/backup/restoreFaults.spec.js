@@ -10,7 +10,7 @@ import {
   launchPhone,
   listCachedFiles,
   pickArchive,
-  restore,
+  restoreArchive,
   snapshotDiary
 } from './backupHarness'
 import { buildDiary, buildNote, buildRecording, buildWrittenEntry } from './diaryRows'
@@ -50,7 +50,7 @@ function killRestoreAt(killIndex) {
       resolve(launchPhone(device))
       await new Promise(() => {})
     })
-    phoneCreation.then(phone => restore(phone, archive))
+    phoneCreation.then(phone => restoreArchive(phone, archive))
   })
 }
 
@@ -65,7 +65,7 @@ beforeAll(async () => {
   archive = await createArchive(buildDiary())
   restoreCalls = []
   const phone = await createInterceptedPhone(name => restoreCalls.push(name))
-  await restore(phone, archive)
+  await restoreArchive(phone, archive)
   expectedSnapshot = snapshotDiary(phone)
 })
 
@@ -76,7 +76,7 @@ describe('a restore that is cut short', () => {
       const phone = await killRestoreAt(killIndex)
       expectLocalDiaryWhole(phone)
       expect(listCachedFiles(phone)).toEqual([])
-      await restore(phone, archive)
+      await restoreArchive(phone, archive)
       expect({ killIndex, ...snapshotDiary(phone) }).toEqual({ killIndex, ...expectedSnapshot })
     }
   })
@@ -86,9 +86,9 @@ describe('a restore that is cut short', () => {
       const phone = await createInterceptedPhone((name, callIndex) => {
         if (callIndex === faultIndex) throw new CodedError('storageFull', `No space in ${name}`)
       })
-      await restore(phone, archive)
+      await restoreArchive(phone, archive)
       expectLocalDiaryWhole(phone)
-      await restore(phone, archive)
+      await restoreArchive(phone, archive)
       expect({ faultIndex, ...snapshotDiary(phone) }).toEqual({ faultIndex, ...expectedSnapshot })
     }
   })
@@ -98,7 +98,7 @@ describe('a restore that is cut short', () => {
       name => name === 'archiver.extract' && phone.device.disk.setFreeBytes(10)
     )
     const before = snapshotDiary(phone)
-    expect((await restore(phone, archive)).error.code).toBe('storageFull')
+    expect((await restoreArchive(phone, archive)).error.code).toBe('storageFull')
     expect([snapshotDiary(phone), listCachedFiles(phone)]).toEqual([before, []])
   })
 
@@ -109,7 +109,7 @@ describe('a restore that is cut short', () => {
       }
     })
     const before = snapshotDiary(phone)
-    expect((await restore(phone, archive)).error.code).toBe('storageFull')
+    expect((await restoreArchive(phone, archive)).error.code).toBe('storageFull')
     expect(snapshotDiary(phone)).toEqual(before)
   })
 
@@ -119,7 +119,7 @@ describe('a restore that is cut short', () => {
     const phone = await createPhone(LOCAL_DIARY)
     const before = snapshotDiary(phone)
     phone.device.database.execute('PRAGMA max_page_count = 1')
-    expect((await restore(phone, largeArchive)).error.code).toBe('storageFull')
+    expect((await restoreArchive(phone, largeArchive)).error.code).toBe('storageFull')
     expect(snapshotDiary(phone)).toEqual(before)
   })
 
@@ -127,7 +127,7 @@ describe('a restore that is cut short', () => {
     const phone = await createInterceptedPhone(name => {
       if (name === 'files.moveFile') throw new Error('Cannot rename')
     })
-    expect((await restore(phone, archive)).error.code).toBe('unfinished')
+    expect((await restoreArchive(phone, archive)).error.code).toBe('unfinished')
   })
 
   it('is reported by the next launch', async () => {

@@ -2,7 +2,13 @@ import { strFromU8, strToU8, zipSync } from 'fflate'
 
 import { i18n } from '../../src/i18n/i18n'
 import { applyRestore } from '../../src/store/backup'
-import { corruptZipEntry, editManifest, removeEntry, replaceEntry, rezip } from './archiveEdits'
+import {
+  corruptZipEntry,
+  editManifest,
+  removeEntry,
+  replaceEntry,
+  rewriteArchive
+} from './archiveEdits'
 import {
   backUp,
   createPhone,
@@ -10,7 +16,7 @@ import {
   interceptStorage,
   listCachedFiles,
   pickArchive,
-  restore,
+  restoreArchive,
   snapshotDiary
 } from './backupHarness'
 import { buildDiary, buildNote, buildRecording } from './diaryRows'
@@ -30,13 +36,13 @@ const prefixPaths = (entries, prefix) =>
   Object.fromEntries(Object.entries(entries).map(([path, bytes]) => [prefix + path, bytes]))
 
 const editManifestText = editText =>
-  rezip(archive, entries => ({
+  rewriteArchive(archive, entries => ({
     ...entries,
     'diary.json': strToU8(editText(strFromU8(entries['diary.json'])))
   }))
 
 function zipAsFinderDoes() {
-  return rezip(archive, entries => ({
+  return rewriteArchive(archive, entries => ({
     ...prefixPaths(entries, 'Säkerhetskopia 2/'),
     'Säkerhetskopia 2/.DS_Store': strToU8('Bud1'),
     '__MACOSX/Säkerhetskopia 2/._diary.json': strToU8('resource fork')
@@ -52,7 +58,10 @@ function markEncrypted() {
 describe('a backup that passed through a desktop', () => {
   it.each([
     ['zipped again by Finder', zipAsFinderDoes],
-    ['with backslash separators', () => rezip(archive, entries => prefixPaths(entries, 'old\\'))],
+    [
+      'with backslash separators',
+      () => rewriteArchive(archive, entries => prefixPaths(entries, 'old\\'))
+    ],
     ['with a BOM', () => editManifestText(text => `\uFEFF${text}`)],
     ['with CRLF', () => editManifestText(text => text.replaceAll('\n', '\r\n'))],
     [
@@ -61,7 +70,7 @@ describe('a backup that passed through a desktop', () => {
     ]
   ])('restores the same %s', async (name, createBytes) => {
     const phone = await createPhone()
-    await restore(phone, createBytes())
+    await restoreArchive(phone, createBytes())
     expect(snapshotDiary(phone)).toEqual(sourceSnapshot)
   })
 })
@@ -91,7 +100,7 @@ describe('a file that cannot be restored', () => {
   ])('is refused as %s and leaves no trace', async (code, createBytes) => {
     const phone = await createPhone({ recordings: [buildRecording(9)], notes: [buildNote(9)] })
     const before = snapshotDiary(phone)
-    expect(await restore(phone, createBytes())).toMatchObject({ error: { code } })
+    expect(await restoreArchive(phone, createBytes())).toMatchObject({ error: { code } })
     expect(i18n.exists(`backup.restore.failed.${code}.message`)).toBe(true)
     expect(snapshotDiary(phone)).toEqual(before)
     expect(listCachedFiles(phone)).toEqual([])
@@ -104,7 +113,10 @@ describe('a file that cannot be restored', () => {
       interceptStorage(name => calls.push(name))
     )
     phone.device.disk.setFreeBytes(21_000_000)
-    const state = await restore(phone, replaceEntry(archive, DAMAGED_NAME, new Uint8Array(2e6)))
+    const state = await restoreArchive(
+      phone,
+      replaceEntry(archive, DAMAGED_NAME, new Uint8Array(2e6))
+    )
     expect(state.error.code).toBe('notEnoughSpace')
     expect(calls).not.toContain('archiver.extract')
   })
@@ -134,8 +146,8 @@ describe.each([
 
   it('is completed by an intact copy', async () => {
     const phone = await createPhone()
-    await restore(phone, createBytes())
-    await restore(phone, archive)
+    await restoreArchive(phone, createBytes())
+    await restoreArchive(phone, archive)
     expect(snapshotDiary(phone)).toEqual(sourceSnapshot)
   })
 })

@@ -3,13 +3,14 @@ import fc from 'fast-check'
 import { NOTE_CHOICES } from '../../src/tools/noteChoices'
 import { createRecordingFileName } from '../../src/tools/recordingFileNames'
 import { MINUTE_MS, createTimestamp } from '../../src/tools/timestamps'
-import { backUp, createArchive, createPhone, restore, snapshotDiary } from './backupHarness'
+import { backUp, createArchive, createPhone, restoreArchive, snapshotDiary } from './backupHarness'
 import { buildRecording } from './diaryRows'
 
 const PROPERTY_OPTIONS = { seed: 6, numRuns: 25 }
 
-const optional = arbitrary => fc.option(arbitrary, { freq: 3 })
-const choice = field => optional(fc.constantFrom(...NOTE_CHOICES[field]))
+const createOptionalArbitrary = arbitrary => fc.option(arbitrary, { freq: 3 })
+const createChoiceArbitrary = field =>
+  createOptionalArbitrary(fc.constantFrom(...NOTE_CHOICES[field]))
 // SQLite bindings end a string at U+0000, which no keyboard types.
 const text = fc.string({ unit: 'binary', maxLength: 40 }).map(value => value.replaceAll('\0', ''))
 const hour = fc.integer({ min: 0, max: 23 })
@@ -26,36 +27,43 @@ const timestamp = createTimestampArbitrary(
 const recordingFields = fc.record({
   startedAt: createTimestampArbitrary(fc.constantFrom(Date.UTC(2027, 9, 31), Date.UTC(2027, 0))),
   format: fc.constantFrom('AAC', 'WAV', 'M4A'),
-  audio: optional(fc.oneof(fc.constant(new Uint8Array(8)), fc.uint8Array({ maxLength: 200 }))),
-  endedAt: optional(timestamp),
-  peakLevel: optional(fc.integer({ min: 0, max: 120 })),
-  peakAmplitudeDbfs: optional(fc.double({ min: -160, max: -0.001, noNaN: true })),
+  audio: createOptionalArbitrary(
+    fc.oneof(fc.constant(new Uint8Array(8)), fc.uint8Array({ maxLength: 200 }))
+  ),
+  endedAt: createOptionalArbitrary(timestamp),
+  peakLevel: createOptionalArbitrary(fc.integer({ min: 0, max: 120 })),
+  peakAmplitudeDbfs: createOptionalArbitrary(fc.double({ min: -160, max: -0.001, noNaN: true })),
   levelHistory: fc.array(fc.integer({ min: 0, max: 120 })),
   silencedMs: fc.nat(),
-  interruptionReason: optional(fc.constantFrom('call', 'storageFull')),
+  interruptionReason: createOptionalArbitrary(fc.constantFrom('call', 'storageFull')),
   updatedAt: timestamp
 })
 
 const noteFields = fc.record({
-  noiseStart: optional(timestamp),
-  noiseEnd: optional(timestamp),
+  noiseStart: createOptionalArbitrary(timestamp),
+  noiseEnd: createOptionalArbitrary(timestamp),
   isOngoing: fc.boolean(),
   description: text,
   effect: text,
-  noiseType: choice('noiseType'),
-  room: choice('room'),
-  loudness: choice('loudness'),
+  noiseType: createChoiceArbitrary('noiseType'),
+  room: createChoiceArbitrary('room'),
+  loudness: createChoiceArbitrary('loudness'),
   effectTags: fc.subarray(NOTE_CHOICES.effectTags),
   createdAt: timestamp,
   updatedAt: timestamp
 })
 
 const USER_DETAIL_KEYS = ['name', 'address', 'contact', 'noiseSource', 'caseReference', 'recipient']
-const setting = (key, shape) =>
-  optional(fc.record({ key: fc.constant(key), value: fc.record(shape), updatedAt: timestamp }))
+const createSettingArbitrary = (key, shape) =>
+  createOptionalArbitrary(
+    fc.record({ key: fc.constant(key), value: fc.record(shape), updatedAt: timestamp })
+  )
 const settings = fc.tuple(
-  setting('nightHours', { nightStartHour: hour, nightEndHour: hour }),
-  setting('userDetails', Object.fromEntries(USER_DETAIL_KEYS.map(key => [key, text])))
+  createSettingArbitrary('nightHours', { nightStartHour: hour, nightEndHour: hour }),
+  createSettingArbitrary(
+    'userDetails',
+    Object.fromEntries(USER_DETAIL_KEYS.map(key => [key, text]))
+  )
 )
 
 function assembleDiary([entries, settingRows]) {
@@ -78,8 +86,8 @@ function assembleDiary([entries, settingRows]) {
 
 const entry = fc.record({
   idPrefix: fc.constantFrom('a', 'b'),
-  recording: optional(recordingFields),
-  note: optional(noteFields)
+  recording: createOptionalArbitrary(recordingFields),
+  note: createOptionalArbitrary(noteFields)
 })
 const diary = fc.tuple(fc.array(entry, { maxLength: 8 }), settings).map(assembleDiary)
 
@@ -89,7 +97,7 @@ describe('a backup, restored', () => {
       const source = await createPhone(sourceDiary)
       const archive = await backUp(source)
       const target = await createPhone()
-      expect(await restore(target, archive)).toMatchObject({ status: 'done' })
+      expect(await restoreArchive(target, archive)).toMatchObject({ status: 'done' })
       expect(snapshotDiary(target)).toEqual(snapshotDiary(source))
     })
     await fc.assert(property, PROPERTY_OPTIONS)
@@ -100,7 +108,7 @@ describe('a backup, restored', () => {
       const archive = await createArchive(sourceDiary)
       const target = await createPhone(targetDiary)
       const before = snapshotDiary(target)
-      expect(await restore(target, archive)).toMatchObject({ status: 'done' })
+      expect(await restoreArchive(target, archive)).toMatchObject({ status: 'done' })
 
       const after = snapshotDiary(target)
       const listIds = ({ recordings, notes }) => [...recordings, ...notes].map(row => row.id)
@@ -114,9 +122,9 @@ describe('a backup, restored', () => {
     const property = fc.asyncProperty(diary, diary, async (sourceDiary, targetDiary) => {
       const archive = await createArchive(sourceDiary)
       const target = await createPhone(targetDiary)
-      await restore(target, archive)
+      await restoreArchive(target, archive)
       const afterFirstRestore = snapshotDiary(target)
-      expect(await restore(target, archive)).toMatchObject({ status: 'done' })
+      expect(await restoreArchive(target, archive)).toMatchObject({ status: 'done' })
       expect(snapshotDiary(target)).toEqual(afterFirstRestore)
     })
     await fc.assert(property, PROPERTY_OPTIONS)

@@ -19,16 +19,16 @@ describeContract('archiver', factories, setUp => {
     const { device, service } = setUp()
     const sourcePaths = createNames(fileCount).map(name => `/app/documents/${name}`)
     sourcePaths.forEach(path => device.disk.write(path, strToU8(path)))
-    const zip = options => service.zip({ sourcePaths, targetPath: ARCHIVE_PATH, ...options })
-    return { disk: device.disk, zip }
+    const zipFiles = options => service.zip({ sourcePaths, targetPath: ARCHIVE_PATH, ...options })
+    return { disk: device.disk, zip: zipFiles }
   }
 
   function setUpArchive(bytes) {
     const { device, service } = setUp()
     device.disk.write(ARCHIVE_PATH, bytes)
-    const extract = options =>
+    const extractEntries = options =>
       service.extract({ archivePath: ARCHIVE_PATH, targetDirectory: OUTPUT_DIRECTORY, ...options })
-    return { disk: device.disk, service, extract }
+    return { disk: device.disk, service, extract: extractEntries }
   }
 
   describe('zip', () => {

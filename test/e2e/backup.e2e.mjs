@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test'
 
 import { chooseBackup, downloadBackup } from './backupSteps.mjs'
-import { getVisibleText, openPreview, press } from './preview.mjs'
+import { getVisibleText, openPreview, pressControls } from './preview.mjs'
 
 /** Resolves to every row, and the hash of every file in the document directory. */
 function readDiary(page) {
@@ -20,16 +20,16 @@ function readDiary(page) {
 
 test('a downloaded backup restores the sample diary on an empty install', async ({ page }) => {
   await openPreview(page, 'sample')
-  await press(page, 'Settings')
+  await pressControls(page, 'Settings')
   const backupBytes = await downloadBackup(page)
   const sampleDiary = await readDiary(page)
   expect(sampleDiary.recordings.length).toBeGreaterThan(10)
 
   await openPreview(page, 'empty')
-  await press(page, 'Settings')
+  await pressControls(page, 'Settings')
   await chooseBackup(page, backupBytes)
   await expect(getVisibleText(page, 'What will change')).toBeVisible()
-  await press(page, 'Restore')
+  await pressControls(page, 'Restore')
   await expect(getVisibleText(page, 'Your diary is restored')).toBeVisible()
   expect(await readDiary(page)).toEqual(sampleDiary)
 })

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test'
 import { createRequire } from 'node:module'
 
-import { getControl, openCalendar, openPreview, press } from './preview.mjs'
+import { getControl, openCalendar, openPreview, pressControls } from './preview.mjs'
 
 const resolveModule = createRequire(import.meta.url).resolve
 
@@ -9,7 +9,7 @@ const SAMPLE_LINES = ['Zażółć', 'Θόρυβος', 'Шум', 'Tiếng', '😡
 
 async function downloadPdf(page) {
   const download = page.waitForEvent('download')
-  await press(page, 'Export diary', 'Generate')
+  await pressControls(page, 'Export diary', 'Generate')
   return (await download).path()
 }
 
@@ -51,9 +51,9 @@ async function measureInk(page, pdfPath) {
 test('the exported PDF draws the glyphs of every script and of emoji', async ({ page }) => {
   await openPreview(page, 'empty')
   await openCalendar(page)
-  await press(page, 'Write entry')
+  await pressControls(page, 'Write entry')
   await getControl(page, 'Description', 'textbox').fill(SAMPLE_LINES.join('\n'))
-  await press(page, 'Save')
+  await pressControls(page, 'Save')
 
   const items = await measureInk(page, await downloadPdf(page))
   expect(items.map(item => item.text)).toEqual(
@@ -70,12 +70,12 @@ test('Cancel stops a long export and leaves no file', async ({ page }) => {
     })
   await openPreview(page, 'large')
   await openCalendar(page)
-  await press(page, 'Export diary')
+  await pressControls(page, 'Export diary')
   await getControl(page, '12 months', 'radio').click()
-  await press(page, 'Generate')
+  await pressControls(page, 'Generate')
   await expect.poll(listCachedFiles).toHaveLength(1)
 
-  await press(page, 'Cancel')
+  await pressControls(page, 'Cancel')
   await expect.poll(listCachedFiles).toEqual([])
   expect(await page.evaluate(() => window.preview.device.shareRequests)).toEqual([])
 })

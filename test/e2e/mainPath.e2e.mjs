@@ -1,9 +1,12 @@
 import { expect, test } from '@playwright/test'
 
-import { getControl, getVisibleText, openCalendar, openPreview, press } from './preview.mjs'
+import { getControl, getVisibleText, openCalendar, openPreview, pressControls } from './preview.mjs'
 
 async function waitForDownload(page, buttonName) {
-  const [download] = await Promise.all([page.waitForEvent('download'), press(page, buttonName)])
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressControls(page, buttonName)
+  ])
   return download.suggestedFilename()
 }
 
@@ -13,18 +16,18 @@ test('a new user records, notes, reviews, shares and exports', async ({ page }) 
   page.on('console', message => message.type() === 'error' && errors.push(message.text()))
   await openPreview(page, 'fresh')
 
-  await press(page, 'Allow microphone', 'Start recording', 'Add note')
+  await pressControls(page, 'Allow microphone', 'Start recording', 'Add note')
   await getControl(page, 'Music', 'radio').click()
   await getControl(page, 'Description', 'textbox').fill('Bass through the wall')
-  await press(page, 'Save')
+  await pressControls(page, 'Save')
   await expect(getVisibleText(page, /^00:(0[2-9]|[1-5]\d)$/)).toBeVisible()
-  await press(page, 'Stop recording', 'Dismiss')
+  await pressControls(page, 'Stop recording', 'Dismiss')
 
   await openCalendar(page)
-  await press(page, /Bass through the wall.*M4A/)
+  await pressControls(page, /Bass through the wall.*M4A/)
   expect(await waitForDownload(page, 'Share')).toMatch(/^noise_2027-01-18_20-3.*\.m4a$/)
 
-  await press(page, 'Back', 'Export diary')
+  await pressControls(page, 'Back', 'Export diary')
   expect(await waitForDownload(page, 'Generate')).toBe('noise-diary_2027-01-01_to_2027-01-31.pdf')
   expect(errors).toEqual([])
 })
@@ -44,7 +47,7 @@ test('the gauge and the waveform move with the level', async ({ page }) => {
 test('dragging the level history seeks', async ({ page }) => {
   await openPreview(page, 'unusual')
   await openCalendar(page)
-  await press(page, /Barking/)
+  await pressControls(page, /Barking/)
   const seekBar = getControl(page, 'Playback position', 'slider')
   const { x, y, width } = await seekBar.boundingBox()
 
@@ -58,11 +61,11 @@ test('dragging the level history seeks', async ({ page }) => {
 
 test('a reload while recording recovers the recording', async ({ page }) => {
   await openPreview(page, 'empty')
-  await press(page, 'Start recording')
+  await pressControls(page, 'Start recording')
   await expect(getVisibleText(page, /^00:0[3-9]$/)).toBeVisible()
 
   await page.reload()
-  await press(page, 'Open')
+  await pressControls(page, 'Open')
 
   await expect(getVisibleText(page, 'Interrupted')).toBeVisible()
 })
@@ -83,7 +86,7 @@ for (const fontScale of [1, 2]) {
     await openPreview(page, 'unusual', { fontScale })
     await expect(getControl(page, 'Start recording')).toBeInViewport({ ratio: 1 })
 
-    await press(page, 'Start recording')
+    await pressControls(page, 'Start recording')
 
     await expect(getControl(page, 'Stop recording')).toBeInViewport({ ratio: 1 })
   })

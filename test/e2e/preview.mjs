@@ -14,7 +14,7 @@ export function getControl(page, name, role = 'button') {
 }
 
 /** Presses the buttons `names` in order. */
-export async function press(page, ...names) {
+export async function pressControls(page, ...names) {
   for (const name of names) await getControl(page, name).click()
 }
 

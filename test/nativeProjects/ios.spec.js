@@ -11,7 +11,7 @@ const DEPLOYMENT_TARGET = '15.5'
 const IMAGE_DIRECTORY = 'ios/Earwitness/Images.xcassets'
 
 const readPlist = fileName => plist.parse(readProjectText(`ios/Earwitness/${fileName}`))
-const unquote = value => String(value).replace(/^"|"$/g, '')
+const removeQuotes = value => String(value).replace(/^"|"$/g, '')
 
 describe('Info.plist', () => {
   const info = readPlist('Info.plist')
@@ -107,12 +107,12 @@ describe('Xcode project', () => {
     const values = listObjects('XCBuildConfiguration').map(
       ({ buildSettings }) => buildSettings[name]
     )
-    return [...new Set(values.filter(Boolean).map(unquote))]
+    return [...new Set(values.filter(Boolean).map(removeQuotes))]
   }
 
   function listBuildPhasePaths(type) {
     return listObjects(type)[0].files.map(({ value }) =>
-      unquote(objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].path)
+      removeQuotes(objects.PBXFileReference[objects.PBXBuildFile[value].fileRef].path)
     )
   }
 

@@ -18,7 +18,7 @@ const SETTLE_STEP_COUNT = 3
 /** Advances the fake clock, and with it the recorder and the player. */
 export const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs))
 
-export async function settle() {
+export async function flushUpdates() {
   for (let step = 0; step < SETTLE_STEP_COUNT; step++) await advanceTime(SETTLE_STEP_MS)
 }
 
@@ -38,7 +38,7 @@ export async function launchOnDevice(device) {
   const store = createStore(services)
   store.dispatch(launchApp())
   render(<App store={store} services={services} />)
-  await settle()
+  await flushUpdates()
   return { device, services, store }
 }
 
@@ -58,33 +58,33 @@ export async function relaunchApp(device) {
 export const getControl = (name, role = 'button') => screen.getAllByRole(role, { name }).at(-1)
 
 /** Presses the controls `names` in order: buttons, tabs, chips or switches. */
-export async function press(...names) {
+export async function pressControls(...names) {
   for (const name of names) {
     fireEvent.press(getControl(name, /^(button|tab|radio|checkbox|switch)$/))
-    await settle()
+    await flushUpdates()
   }
 }
 
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text)
-  await settle()
+  await flushUpdates()
 }
 
 /** Presses the control `name` and chooses `isoDate` in the platform's date picker. */
 export async function pickDate(device, name, isoDate) {
   const date = new Date(isoDate)
   if (Platform.OS === 'android') device.dateDialogResults.push(date)
-  await press(name)
+  await pressControls(name)
   if (Platform.OS === 'ios') {
     fireEvent(screen.getByTestId('datePicker'), 'valueChange', {}, date)
-    await press('Done')
+    await pressControls('Done')
   }
 }
 
 export async function recordFor(durationMs) {
-  await press('Start recording')
+  await pressControls('Start recording')
   await advanceTime(durationMs)
-  await press('Stop recording')
+  await pressControls('Stop recording')
 }
 
 /** Drags the seek bar from its start to `fraction` of its width. */
@@ -116,5 +116,5 @@ export async function setAppState(state) {
   await act(async () =>
     AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state))
   )
-  await settle()
+  await flushUpdates()
 }

@@ -1,7 +1,7 @@
 import { buildDiary, buildWrittenEntry } from '../../../test/backup/diaryRows'
 import { createManifestWriter, decodeManifest, summarizeManifest } from './manifest'
 
-const serialize = manifest =>
+const serializeManifest = manifest =>
   JSON.stringify({ format: 'earwitness-backup', version: 1, ...manifest })
 
 function buildManifest(overrides) {
@@ -16,7 +16,7 @@ function buildManifest(overrides) {
 }
 
 function getDecodingError(mutateJson) {
-  const json = JSON.parse(serialize(buildManifest()))
+  const json = JSON.parse(serializeManifest(buildManifest()))
   mutateJson(json)
   try {
     decodeManifest(Buffer.from(JSON.stringify(json)))
@@ -87,7 +87,9 @@ describe('decodeManifest', () => {
   })
 
   it('refuses text in another encoding instead of altering it', () => {
-    const text = serialize(buildManifest({ notes: [buildWrittenEntry(0, { effect: 'Café' })] }))
+    const text = serializeManifest(
+      buildManifest({ notes: [buildWrittenEntry(0, { effect: 'Café' })] })
+    )
     expect(() => decodeManifest(Buffer.from(text, 'latin1'))).toThrow('not UTF-8')
   })
 })

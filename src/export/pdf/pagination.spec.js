@@ -26,11 +26,11 @@ function listItemsOutsideMargins({ pages }) {
 }
 
 function listOverlappingItems({ pages }) {
-  const overlap = (first, second) =>
+  const hasOverlap = (first, second) =>
     Math.min(first.right, second.right) - Math.max(first.left, second.left) > TOLERANCE &&
     Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top) > TOLERANCE
   return pages.flatMap(({ items }) =>
-    items.filter((item, index) => items.slice(0, index).some(other => overlap(item, other)))
+    items.filter((item, index) => items.slice(0, index).some(other => hasOverlap(item, other)))
   )
 }
 

@@ -6,22 +6,22 @@ const COLUMN_GAP = 10
 const MINIMUM_SPLIT_HEIGHT = 80
 
 /** Returns `{ title, x, width }` by key. Columns without a `width` share the rest by `weight`. */
-export function placeColumns(flow, columnsByKey) {
+export function positionColumns(flow, columnsByKey) {
   const columns = Object.values(columnsByKey)
   const sumOf = property => columns.reduce((sum, column) => sum + (column[property] ?? 0), 0)
   const freeWidth = flow.width - sumOf('width') - COLUMN_GAP * (columns.length - 1)
 
-  const placedColumns = {}
+  const positionedColumns = {}
   let x = flow.left
   for (const [key, { title, width, weight }] of Object.entries(columnsByKey)) {
-    placedColumns[key] = {
+    positionedColumns[key] = {
       title,
       x,
       width: width ?? Math.floor((freeWidth * weight) / sumOf('weight'))
     }
-    x += placedColumns[key].width + COLUMN_GAP
+    x += positionedColumns[key].width + COLUMN_GAP
   }
-  return placedColumns
+  return positionedColumns
 }
 
 /**

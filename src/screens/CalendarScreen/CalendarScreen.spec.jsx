@@ -6,7 +6,7 @@ import {
   launchOnDevice,
   listEntryRows,
   prepareDevice,
-  press,
+  pressControls,
   renderApp,
   typeText
 } from '../../../test/support/renderApp'
@@ -20,7 +20,7 @@ const DECEMBER_ENTRY = {
 it('opens with today selected', async () => {
   await renderApp()
 
-  await press('Calendar')
+  await pressControls('Calendar')
 
   expect(getControl('Monday 18 January 2027')).toBeSelected()
 })
@@ -28,7 +28,7 @@ it('opens with today selected', async () => {
 it('shows the time, first note line, length, format and peak name of a recording', async () => {
   await renderApp({ entries: [DECEMBER_ENTRY] })
 
-  await press('Calendar', 'Previous month')
+  await pressControls('Calendar', 'Previous month')
 
   expect(listEntryRows()).toEqual(['23:10 01:05 Party upstairs M4A Very Loud'])
 })
@@ -36,7 +36,7 @@ it('shows the time, first note line, length, format and peak name of a recording
 it('returns to today from another month', async () => {
   await renderApp()
 
-  await press('Calendar', 'Next month', 'Next month', 'Today')
+  await pressControls('Calendar', 'Next month', 'Next month', 'Today')
 
   expect(getControl('Monday 18 January 2027')).toBeSelected()
 })
@@ -44,14 +44,14 @@ it('returns to today from another month', async () => {
 it('says when a day has no entries', async () => {
   await renderApp({ entries: [DECEMBER_ENTRY] })
 
-  await press('Calendar', 'Previous month', 'Sunday 13 December 2026')
+  await pressControls('Calendar', 'Previous month', 'Sunday 13 December 2026')
 
   expect(screen.getByText('Nothing recorded on this day.')).toBeOnTheScreen()
 })
 
 it('follows today across midnight', async () => {
   await renderApp({ now: '2027-01-31T23:59:30Z' })
-  await press('Calendar')
+  await pressControls('Calendar')
 
   await advanceTime(61_000)
 
@@ -63,7 +63,7 @@ it('keeps an entry on its date after the zone changes', async () => {
   setTimeZone('Asia/Tokyo')
   await launchOnDevice(device)
 
-  await press('Calendar', 'Previous month')
+  await pressControls('Calendar', 'Previous month')
 
   expect(getControl('Saturday 12 December 2026, 1 entry')).toBeOnTheScreen()
 })
@@ -73,7 +73,7 @@ it('starts the week on the first weekday of the country', async () => {
   device.locale = { languageTag: 'en-US', countryCode: 'US', uses24HourClock: false }
   await launchOnDevice(device)
 
-  await press('Calendar')
+  await pressControls('Calendar')
 
   const initials = screen.getAllByText(/^[SMTWF]$/, { includeHiddenElements: true })
   expect(initials.map(text => text.props.children).join('')).toBe('SMTWTFS')
@@ -83,17 +83,17 @@ it('offers Retry when the diary cannot be read', async () => {
   const { device } = await renderApp()
   device.database.execute('DROP VIEW diaryEntries')
 
-  await press('Calendar')
+  await pressControls('Calendar')
 
   expect(getControl('Retry')).toBeOnTheScreen()
 })
 
 it('finds an entry of another month by search', async () => {
   await renderApp({ entries: [DECEMBER_ENTRY] })
-  await press('Calendar', 'Search')
+  await pressControls('Calendar', 'Search')
 
   await typeText('Search your notes', 'PARTY')
-  await press(/Party upstairs/)
+  await pressControls(/Party upstairs/)
 
   expect(screen.getByText('Saturday 12 December 2026')).toBeOnTheScreen()
 })

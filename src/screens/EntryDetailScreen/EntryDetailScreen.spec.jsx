@@ -5,9 +5,9 @@ import {
   advanceTime,
   getControl,
   listNoteRows,
-  press,
+  pressControls,
   renderApp,
-  settle
+  flushUpdates
 } from '../../../test/support/renderApp'
 
 const AUDIO_PATH = `${DOCUMENT_DIRECTORY}/noise_2027-01-18_02-14-00.aac`
@@ -23,7 +23,7 @@ function renderRecording(recording) {
 
 async function openRecording(recording) {
   const app = await renderRecording(recording)
-  await press('Calendar', /Bass/)
+  await pressControls('Calendar', /Bass/)
   return app
 }
 
@@ -58,7 +58,7 @@ it('does not present a silenced stretch as a quiet room', async () => {
 it('shares the audio without the note', async () => {
   const { device } = await openRecording()
 
-  await press('Share without the note')
+  await pressControls('Share without the note')
 
   expect(device.shareRequests).toMatchObject([{ paths: [AUDIO_PATH], message: undefined }])
 })
@@ -67,7 +67,7 @@ describe('playback', () => {
   it('starts from a position chosen before playing', async () => {
     const { device } = await openRecording()
 
-    await press('Forward 10 seconds', 'Play')
+    await pressControls('Forward 10 seconds', 'Play')
     await advanceTime(500)
 
     expect(Math.floor(device.playback.positionMs / 1000)).toBe(10)
@@ -76,7 +76,7 @@ describe('playback', () => {
   it('clamps a seek to the start', async () => {
     await openRecording()
 
-    await press('Back 10 seconds', 'Forward 10 seconds')
+    await pressControls('Back 10 seconds', 'Forward 10 seconds')
 
     expect(screen.getByText('00:10')).toBeOnTheScreen()
   })
@@ -84,7 +84,7 @@ describe('playback', () => {
   it('clamps a seek to the end', async () => {
     await openRecording()
 
-    await press(...Array(4).fill('Forward 10 seconds'), 'Back 10 seconds')
+    await pressControls(...Array(4).fill('Forward 10 seconds'), 'Back 10 seconds')
 
     expect(screen.getByText('00:20')).toBeOnTheScreen()
   })
@@ -101,7 +101,7 @@ describe('playback', () => {
   it('returns to the start at the end', async () => {
     await openRecording({ durationMs: 2000 })
 
-    await press('Play')
+    await pressControls('Play')
     await advanceTime(2500)
 
     expect(getControl('Play')).toBeOnTheScreen()
@@ -111,7 +111,7 @@ describe('playback', () => {
   it.each(['Back', 'Edit'])('stops when %s leaves the screen', async buttonName => {
     const { device } = await openRecording()
 
-    await press('Play', buttonName)
+    await pressControls('Play', buttonName)
 
     expect(device.playback).toBeNull()
   })
@@ -119,7 +119,7 @@ describe('playback', () => {
   it('is unavailable while recording, and says why', async () => {
     await renderRecording()
 
-    await press('Start recording', 'Calendar', /Bass/)
+    await pressControls('Start recording', 'Calendar', /Bass/)
 
     expect(getControl('Play')).toBeDisabled()
     expect(screen.getByText(/Playback is off while you record/)).toBeOnTheScreen()
@@ -129,7 +129,7 @@ describe('playback', () => {
     const { device } = await openRecording()
     device.disk.write(AUDIO_PATH, new Uint8Array(100))
 
-    await press('Play')
+    await pressControls('Play')
 
     expect(screen.getByText('This recording could not be played.')).toBeOnTheScreen()
   })
@@ -139,8 +139,8 @@ describe('a missing file', () => {
   async function openWithoutFile() {
     const app = await renderRecording()
     app.device.disk.remove(AUDIO_PATH)
-    await press('Calendar', /Bass/)
-    await settle()
+    await pressControls('Calendar', /Bass/)
+    await flushUpdates()
     return app
   }
 
@@ -155,7 +155,7 @@ describe('a missing file', () => {
     const { device } = await openRecording()
     device.disk.remove(AUDIO_PATH)
 
-    await press('Share')
+    await pressControls('Share')
 
     expect(screen.getByText('Audio file not found')).toBeOnTheScreen()
     expect(device.shareRequests).toEqual([])
@@ -164,7 +164,7 @@ describe('a missing file', () => {
   it('does not prevent deleting the entry', async () => {
     const { device } = await openWithoutFile()
 
-    await press('Delete', 'Delete')
+    await pressControls('Delete', 'Delete')
 
     expect(listNoteRows(device)).toEqual([])
   })

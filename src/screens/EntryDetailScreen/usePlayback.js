@@ -33,7 +33,7 @@ export function usePlayback({ id: recordingId, durationMs }) {
       setIsPlaying(false)
     }
 
-    async function start() {
+    async function startPlaying() {
       if (positionRef.current >= durationMs) onProgress(0)
       const controls = await dispatch(
         startPlayback({ recordingId, positionMs: positionRef.current, onProgress, onEnd })
@@ -42,15 +42,15 @@ export function usePlayback({ id: recordingId, durationMs }) {
       return controls
     }
 
-    async function stop(controls) {
-      await controls?.stop()
+    async function stopPlaying(controls) {
+      await controls?.stopPlaying()
       return null
     }
 
     // Chaining keeps a start from overtaking the previous stop.
-    controlsRef.current = controlsRef.current.then(start)
+    controlsRef.current = controlsRef.current.then(startPlaying)
     return () => {
-      controlsRef.current = controlsRef.current.then(stop)
+      controlsRef.current = controlsRef.current.then(stopPlaying)
     }
   }, [dispatch, durationMs, isPlaying, recordingId])
 

@@ -5,10 +5,10 @@ import { readPdf } from '../../../test/support/readPdf'
 import {
   getControl,
   pickDate,
-  press,
+  pressControls,
   relaunchApp,
   renderApp,
-  settle,
+  flushUpdates,
   typeText
 } from '../../../test/support/renderApp'
 
@@ -26,15 +26,15 @@ const createWrittenEntry = (day, note = NOTE) => ({ startedAt: getTimestamp(day)
 
 async function openExport(entries) {
   const app = await renderApp({ entries })
-  await press('Calendar', 'Export diary')
+  await pressControls('Calendar', 'Export diary')
   return app
 }
 
 /** Presses `name`, and resolves to the paths that the share sheet then receives. */
-async function generate(device, name = 'Generate') {
-  await press(name)
+async function generateExport(device, name = 'Generate') {
+  await pressControls(name)
   await waitFor(() => expect(device.shareRequests).toHaveLength(1), { timeout: 60_000 })
-  await settle()
+  await flushUpdates()
   return device.shareRequests[0].paths
 }
 
@@ -50,14 +50,14 @@ describe('the range', () => {
 
   it('is counted again after a shortcut', async () => {
     await openExport([createRecording('02'), createRecording('09')])
-    await press('Last 14 days')
+    await pressControls('Last 14 days')
     expect(getControl('From, Tue 5 Jan 2027')).toBeVisible()
     expect(screen.getByText('1 recording')).toBeVisible()
   })
 
   it('cannot be exported when it is empty', async () => {
     await openExport([createRecording('02')])
-    await press('Last month')
+    await pressControls('Last month')
     expect(screen.getByText('No recordings in this range')).toBeVisible()
     expect(getControl('Generate')).toBeDisabled()
   })
@@ -75,7 +75,7 @@ describe('the range', () => {
   it('exports when it has only written entries', async () => {
     const { device } = await openExport([createWrittenEntry('10')])
     expect(getControl('Include recordings', 'switch')).toBeDisabled()
-    expect(getNames(await generate(device))).toEqual([PDF_NAME])
+    expect(getNames(await generateExport(device))).toEqual([PDF_NAME])
   })
 })
 
@@ -88,27 +88,33 @@ describe('recordings', () => {
 
   it('are all chosen at first, with their size', async () => {
     await openExport(createLargeRecordings())
-    await press('Include recordings')
+    await pressControls('Include recordings')
     expect(screen.getByText('3 of 3 recordings chosen')).toBeVisible()
     expect(screen.getByText('19.1 MB · too large for most email')).toBeVisible()
   })
 
   it('can be limited to the loudest that fit an email', async () => {
     const { device } = await openExport(createLargeRecordings())
-    await press('Include recordings', /recordings chosen/, 'Loudest for email', 'Done')
+    await pressControls('Include recordings', /recordings chosen/, 'Loudest for email', 'Done')
     expect(screen.getByText('5.1 MB · small enough for email')).toBeVisible()
-    expect(getNames(await generate(device))).toEqual([PDF_NAME, 'noise_2027-01-03_02-00-00.aac'])
+    expect(getNames(await generateExport(device))).toEqual([
+      PDF_NAME,
+      'noise_2027-01-03_02-00-00.aac'
+    ])
   })
 
   it('can be chosen one by one', async () => {
     const { device } = await openExport([createRecording('02'), createRecording('03')])
-    await press('Include recordings', /recordings chosen/, /^Sun 3 Jan, 02:00/, 'Done')
-    expect(getNames(await generate(device))).toEqual([PDF_NAME, 'noise_2027-01-02_02-00-00.aac'])
+    await pressControls('Include recordings', /recordings chosen/, /^Sun 3 Jan, 02:00/, 'Done')
+    expect(getNames(await generateExport(device))).toEqual([
+      PDF_NAME,
+      'noise_2027-01-02_02-00-00.aac'
+    ])
   })
 
   it('are all chosen again for a new range', async () => {
     await openExport([createRecording('09'), createRecording('10')])
-    await press('Include recordings', /recordings chosen/, 'None', 'Done', 'Last 14 days')
+    await pressControls('Include recordings', /recordings chosen/, 'None', 'Done', 'Last 14 days')
     expect(screen.getByText('2 of 2 recordings chosen')).toBeVisible()
   })
 
@@ -121,25 +127,25 @@ describe('recordings', () => {
 
 describe('the user’s details', () => {
   async function saveName(name) {
-    await press(/Your details/)
+    await pressControls(/Your details/)
     await typeText('Kept by', name)
-    await press('Save')
+    await pressControls('Save')
   }
 
   it('are remembered and printed', async () => {
     const { device } = await openExport([createWrittenEntry('10')])
     await saveName('Test Name')
     await relaunchApp(device)
-    await press('Calendar', 'Export diary')
-    const [pdfPath] = await generate(device)
+    await pressControls('Calendar', 'Export diary')
+    const [pdfPath] = await generateExport(device)
     expect(readPdf(device.disk.read(pdfPath)).text).toContain('Kept by Test Name')
   })
 
   it('can be left out', async () => {
     const { device } = await openExport([createWrittenEntry('10')])
     await saveName('Test Name')
-    await press('Include your details')
-    const [pdfPath] = await generate(device)
+    await pressControls('Include your details')
+    const [pdfPath] = await generateExport(device)
     expect(readPdf(device.disk.read(pdfPath)).text).not.toContain('Test Name')
   })
 
@@ -160,16 +166,22 @@ describe('the user’s details', () => {
 
   it('are not discarded without a question', async () => {
     await openExport([])
-    await press(/Your details/)
+    await pressControls(/Your details/)
     await typeText('Address', 'Flat 2')
-    await press('Close')
+    await pressControls('Close')
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen()
   })
 })
 
 it('leads to an entry with no effect, until it has one', async () => {
   await openExport([createWrittenEntry('09'), createWrittenEntry('10', { description: 'Drill' })])
-  await press(/1 entry has no effect noted/, /Drill/, 'Woke me up', 'Save', 'Back to export')
+  await pressControls(
+    /1 entry has no effect noted/,
+    /Drill/,
+    'Woke me up',
+    'Save',
+    'Back to export'
+  )
   expect(screen.queryByText(/no effect noted/)).toBeNull()
   expect(getControl('Generate')).toBeEnabled()
 })
@@ -181,15 +193,18 @@ it('warns about text that cannot be printed before generating', async () => {
 
 it('adds the spreadsheet', async () => {
   const { device } = await openExport([createWrittenEntry('10')])
-  await press('Include a spreadsheet')
-  expect(getNames(await generate(device))).toEqual([PDF_NAME, PDF_NAME.replace('.pdf', '.csv')])
+  await pressControls('Include a spreadsheet')
+  expect(getNames(await generateExport(device))).toEqual([
+    PDF_NAME,
+    PDF_NAME.replace('.pdf', '.csv')
+  ])
 })
 
 it('explains a full disk, and can try again', async () => {
   const { device } = await openExport([createWrittenEntry('10')])
   device.disk.setFreeBytes(100)
-  await press('Generate')
+  await pressControls('Generate')
   await screen.findByText(/does not have enough free space/, {}, { timeout: 60_000 })
   device.disk.setFreeBytes(1e9)
-  expect(getNames(await generate(device, 'Retry'))).toEqual([PDF_NAME])
+  expect(getNames(await generateExport(device, 'Retry'))).toEqual([PDF_NAME])
 })

@@ -6,9 +6,9 @@ import {
   getControl,
   listNoteRows,
   pickDate,
-  press,
+  pressControls,
   renderApp,
-  settle,
+  flushUpdates,
   typeText
 } from '../../../test/support/renderApp'
 
@@ -19,7 +19,7 @@ async function openRecordingNote(note) {
   const app = await renderApp({
     entries: [{ startedAt: STARTED_AT, recording: { durationMs: 120_000 }, note }]
   })
-  await press('Calendar', /02:14/, note ? 'Edit' : 'Add note')
+  await pressControls('Calendar', /02:14/, note ? 'Edit' : 'Add note')
   return app
 }
 
@@ -37,7 +37,7 @@ describe('the times', () => {
       noiseEnd: '2027-01-18T04:00:00.000+00:00'
     })
 
-    await press('Clear stop time', 'Save')
+    await pressControls('Clear stop time', 'Save')
 
     expect(listNoteRows(device)).toMatchObject([{ noiseEnd: null }])
   })
@@ -45,7 +45,7 @@ describe('the times', () => {
   it('refuse an end before the recording once the start is cleared', async () => {
     const { device } = await openRecordingNote()
 
-    await press('Clear start time')
+    await pressControls('Clear start time')
     await pickDate(device, /^Noise stopped/, '2027-01-18T01:00Z')
 
     expect(screen.getByText(/cannot stop before/)).toBeOnTheScreen()
@@ -62,7 +62,7 @@ describe('the times', () => {
   it('move the start back by 15 min or 1 h', async () => {
     await openRecordingNote()
 
-    await press('15 min earlier', '1 h earlier')
+    await pressControls('15 min earlier', '1 h earlier')
 
     expect(getControl('Noise started, Mon 18 Jan, 00:59')).toBeOnTheScreen()
   })
@@ -71,7 +71,7 @@ describe('the times', () => {
     const { device } = await openRecordingNote()
 
     await pickDate(device, /^Noise stopped/, '2027-01-18T20:45Z')
-    await press('Save')
+    await pressControls('Save')
 
     expect(screen.getByText(/That time is in the future/)).toBeOnTheScreen()
     expect(listNoteRows(device)).toEqual([])
@@ -87,10 +87,10 @@ describe('the times', () => {
 
   it('follow the end of a recording in progress when untouched', async () => {
     await renderApp()
-    await press('Start recording', 'Add note', 'Dog', 'Save', 'Calendar')
+    await pressControls('Start recording', 'Add note', 'Dog', 'Save', 'Calendar')
 
     await advanceTime(61_000)
-    await press('Record', 'Stop recording', 'Open')
+    await pressControls('Record', 'Stop recording', 'Open')
 
     expect(screen.getByText('20:30 to 20:31 · 1 min')).toBeOnTheScreen()
   })
@@ -100,7 +100,7 @@ describe('the choices', () => {
   it('allow one type', async () => {
     const { device } = await openRecordingNote()
 
-    await press('Music', 'Dog', 'Save')
+    await pressControls('Music', 'Dog', 'Save')
 
     expect(listNoteRows(device)).toMatchObject([{ noiseType: 'dog' }])
   })
@@ -108,7 +108,7 @@ describe('the choices', () => {
   it('allow several effects', async () => {
     const { device } = await openRecordingNote()
 
-    await press('Could not sleep', 'Woke me up', 'Save')
+    await pressControls('Could not sleep', 'Woke me up', 'Save')
 
     expect(listNoteRows(device)).toMatchObject([{ effectTags: '["wokeMeUp","couldNotSleep"]' }])
   })
@@ -123,9 +123,9 @@ describe('the choices', () => {
       noiseEnd: STARTED_AT
     }
     const { device } = await renderApp({ entries: [{ startedAt: STARTED_AT, note }] })
-    await press('Start recording')
+    await pressControls('Start recording')
 
-    await press('Add note', 'Same as last time', 'Save')
+    await pressControls('Add note', 'Same as last time', 'Save')
 
     expect(listNoteRows(device).find(row => row.recordingId)).toMatchObject({
       ...choices,
@@ -143,7 +143,7 @@ describe('the text', () => {
     const { device } = await openRecordingNote()
 
     await typeText('Effect on me', 'a'.repeat(2000))
-    await press('Save')
+    await pressControls('Save')
 
     expect(listNoteRows(device)[0].effect).toHaveLength(2000)
   })
@@ -152,7 +152,7 @@ describe('the text', () => {
     const { device } = await openRecordingNote()
 
     await typeText('Effect on me', 'a'.repeat(2001))
-    await press('Save')
+    await pressControls('Save')
 
     expect(screen.getByText('2001 / 2000')).toBeOnTheScreen()
     expect(screen.getByLabelText('Effect on me').props.value).toHaveLength(2001)
@@ -173,7 +173,7 @@ describe('the text', () => {
     await openRecordingNote()
 
     await typeText('Description', text)
-    await press('Save')
+    await pressControls('Save')
 
     expect(screen.getByText(text)).toBeOnTheScreen()
   })
@@ -184,7 +184,7 @@ describe('saving', () => {
     const { device } = await openRecordingNote({ description: 'Bass', room: 'bedroom' })
 
     await typeText('Description', ' \n')
-    await press('Bedroom', 'Save')
+    await pressControls('Bedroom', 'Save')
 
     expect(listNoteRows(device)).toEqual([])
   })
@@ -192,7 +192,7 @@ describe('saving', () => {
   it('does not mark an untouched note as edited', async () => {
     const { device } = await openRecordingNote({ description: 'Bass' })
 
-    await press('Save')
+    await pressControls('Save')
 
     expect(listNoteRows(device)).toMatchObject([{ updatedAt: STARTED_AT }])
   })
@@ -202,7 +202,7 @@ describe('saving', () => {
     device.database.execute('PRAGMA query_only = ON')
 
     await typeText('Description', 'Bass')
-    await press('Save')
+    await pressControls('Save')
 
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen()
     expect(screen.getByDisplayValue('Bass')).toBeOnTheScreen()
@@ -213,7 +213,7 @@ describe('closing', () => {
   it('does not ask when nothing was edited', async () => {
     await openRecordingNote()
 
-    await press('Cancel')
+    await pressControls('Cancel')
 
     expect(screen.queryByLabelText('Description')).toBeNull()
   })
@@ -222,7 +222,7 @@ describe('closing', () => {
     await openRecordingNote()
     await typeText('Description', 'Bass')
 
-    await press('Cancel', 'Keep editing')
+    await pressControls('Cancel', 'Keep editing')
 
     expect(screen.getByDisplayValue('Bass')).toBeOnTheScreen()
   })
@@ -231,7 +231,7 @@ describe('closing', () => {
     await openRecordingNote()
     await typeText('Description', 'Bass')
 
-    await press('Cancel', 'Discard', 'Add note')
+    await pressControls('Cancel', 'Discard', 'Add note')
 
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('')
   })
@@ -254,7 +254,7 @@ describe('closing', () => {
     await act(async () =>
       sheet.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } })
     )
-    await settle()
+    await flushUpdates()
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen()
   })

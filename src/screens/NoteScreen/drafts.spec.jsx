@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native'
 import {
   advanceTime,
   listNoteRows,
-  press,
+  pressControls,
   relaunchApp,
   renderApp,
   typeText
@@ -13,23 +13,23 @@ const DRAFT_NOTICE = 'Finish the note you started'
 
 it('restores a half-typed entry after a kill', async () => {
   const { device } = await renderApp()
-  await press('Write entry', 'Dog')
+  await pressControls('Write entry', 'Dog')
   await typeText('Description', 'Barking since')
 
   await relaunchApp(device)
-  await press(DRAFT_NOTICE, 'Save')
+  await pressControls(DRAFT_NOTICE, 'Save')
 
   expect(listNoteRows(device)).toMatchObject([{ noiseType: 'dog', description: 'Barking since' }])
 })
 
 it('restores a half-typed note onto its recovered recording', async () => {
   const { device } = await renderApp()
-  await press('Start recording', 'Add note')
+  await pressControls('Start recording', 'Add note')
   await advanceTime(2000)
   await typeText('Description', 'Bass')
 
   await relaunchApp(device)
-  await press(DRAFT_NOTICE, 'Save')
+  await pressControls(DRAFT_NOTICE, 'Save')
 
   expect(listNoteRows(device)).toMatchObject([
     { recordingId: expect.any(String), description: 'Bass' }
@@ -38,31 +38,31 @@ it('restores a half-typed note onto its recovered recording', async () => {
 
 it('saves the draft as a written entry if its recording was not kept', async () => {
   const { device } = await renderApp()
-  await press('Start recording', 'Add note', 'Clear start time')
+  await pressControls('Start recording', 'Add note', 'Clear start time')
   await typeText('Description', 'Bass')
   device.microphone.capture.release()
   device.disk.listFilePaths('/app').forEach(path => device.disk.write(path, new Uint8Array(0)))
 
   await relaunchApp(device)
-  await press(DRAFT_NOTICE, 'Save')
+  await pressControls(DRAFT_NOTICE, 'Save')
 
   expect(listNoteRows(device)).toMatchObject([{ recordingId: null, description: 'Bass' }])
 })
 
 it('keeps a draft while another note is written', async () => {
   const { device } = await renderApp()
-  await press('Write entry')
+  await pressControls('Write entry')
   await typeText('Description', 'First')
   await relaunchApp(device)
 
-  await press('Start recording', 'Add note', 'Dog', 'Save', DRAFT_NOTICE)
+  await pressControls('Start recording', 'Add note', 'Dog', 'Save', DRAFT_NOTICE)
 
   expect(screen.getByDisplayValue('First')).toBeOnTheScreen()
 })
 
 it('forgets the draft once the note is saved', async () => {
   const { device } = await renderApp()
-  await press('Write entry', 'Dog', 'Save')
+  await pressControls('Write entry', 'Dog', 'Save')
 
   await relaunchApp(device)
 

@@ -7,7 +7,7 @@ import {
   listNoteRows,
   pickDate,
   prepareDevice,
-  press,
+  pressControls,
   renderApp,
   typeText
 } from '../../../test/support/renderApp'
@@ -19,7 +19,7 @@ it('is written from the Record tab with the microphone denied', async () => {
   device.microphone.permission = 'blocked'
   await launchOnDevice(device)
 
-  await press('Write entry', 'Dog', 'Save', 'Calendar')
+  await pressControls('Write entry', 'Dog', 'Save', 'Calendar')
 
   expect(listEntryRows()).toEqual([expect.stringMatching(/20:30.*Dog.*Written/)])
 })
@@ -27,7 +27,7 @@ it('is written from the Record tab with the microphone denied', async () => {
 it('is written on a past calendar day', async () => {
   await renderApp()
 
-  await press('Calendar', 'Tuesday 5 January 2027', 'Write entry', 'Dog', 'Save')
+  await pressControls('Calendar', 'Tuesday 5 January 2027', 'Write entry', 'Dog', 'Save')
 
   expect(getControl('Tuesday 5 January 2027, 1 entry')).toBeOnTheScreen()
 })
@@ -35,7 +35,7 @@ it('is written on a past calendar day', async () => {
 it('is not offered on a future day', async () => {
   await renderApp({ entries: [ENTRY] })
 
-  await press('Calendar', 'Tuesday 19 January 2027')
+  await pressControls('Calendar', 'Tuesday 19 January 2027')
 
   expect(screen.queryByRole('button', { name: 'Write entry' })).toBeNull()
 })
@@ -43,7 +43,7 @@ it('is not offered on a future day', async () => {
 it('cannot be empty', async () => {
   const { device } = await renderApp()
 
-  await press('Write entry', 'Save')
+  await pressControls('Write entry', 'Save')
 
   expect(screen.getByText('Choose what it was, or write a few words.')).toBeOnTheScreen()
   expect(listNoteRows(device)).toEqual([])
@@ -52,27 +52,27 @@ it('cannot be empty', async () => {
 it('stops being flagged as empty once it has a choice', async () => {
   await renderApp()
 
-  await press('Write entry', 'Save', 'Bedroom')
+  await pressControls('Write entry', 'Save', 'Bedroom')
 
   expect(screen.queryByText('Choose what it was, or write a few words.')).toBeNull()
 })
 
 it('is edited in place', async () => {
   const { device } = await renderApp({ entries: [ENTRY] })
-  await press('Calendar', /Furniture/, 'Edit')
+  await pressControls('Calendar', /Furniture/, 'Edit')
 
   await typeText('Description', 'Hoovering')
-  await press('Save')
+  await pressControls('Save')
 
   expect(listNoteRows(device)).toMatchObject([{ description: 'Hoovering' }])
 })
 
 it('moves to the day of its new start', async () => {
   const { device } = await renderApp({ entries: [ENTRY] })
-  await press('Calendar', /Furniture/, 'Edit')
+  await pressControls('Calendar', /Furniture/, 'Edit')
 
   await pickDate(device, /^Noise started/, '2027-01-17T23:50Z')
-  await press('Save', 'Back')
+  await pressControls('Save', 'Back')
 
   expect(getControl('Sunday 17 January 2027, 1 entry')).toBeOnTheScreen()
 })
@@ -80,7 +80,7 @@ it('moves to the day of its new start', async () => {
 it('is shared as text', async () => {
   const { device } = await renderApp({ entries: [ENTRY] })
 
-  await press('Calendar', /Furniture/, 'Share')
+  await pressControls('Calendar', /Furniture/, 'Share')
 
   expect(device.shareRequests).toMatchObject([
     { paths: [], message: 'Noise on Monday 18 January 2027\nAt 06:30\n\nFurniture' }
@@ -90,7 +90,7 @@ it('is shared as text', async () => {
 it('is deleted after confirmation', async () => {
   const { device } = await renderApp({ entries: [ENTRY] })
 
-  await press('Calendar', /Furniture/, 'Delete', 'Delete')
+  await pressControls('Calendar', /Furniture/, 'Delete', 'Delete')
 
   expect(listNoteRows(device)).toEqual([])
 })

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { getControl, press, renderApp } from '../../../test/support/renderApp'
+import { getControl, pressControls, renderApp } from '../../../test/support/renderApp'
 
 // Three Fridays from 22:00 to 02:00.
 const ENTRIES = [
@@ -14,7 +14,7 @@ const ENTRIES = [
 
 async function openPatterns() {
   await renderApp({ entries: ENTRIES })
-  await press('Calendar', /^Patterns/)
+  await pressControls('Calendar', /^Patterns/)
 }
 
 it('shows the figures of the month', async () => {
@@ -34,7 +34,7 @@ it('names the likely hours', async () => {
 it('does not name likely hours for a period with two nights', async () => {
   await openPatterns()
 
-  await press('14 days')
+  await pressControls('14 days')
 
   expect(screen.queryByText(/^Most often/)).toBeNull()
 })
@@ -49,7 +49,7 @@ it('gives each row of the chart a text equivalent', async () => {
 it('exports the chosen period', async () => {
   await openPatterns()
 
-  await press('14 days', 'Export this period')
+  await pressControls('14 days', 'Export this period')
 
   expect(getControl('From, Tue 5 Jan 2027')).toBeOnTheScreen()
 })

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { checkMicrophone, selectCapture, startMeter, stopMeter } from '../../store/capture'
-import { useIsCramped } from '../../styles'
+import { useIsNarrowLayout } from '../../styles'
 import { IconButton, Notice } from '../../ui'
 import { Screen, useIsAppActive } from '../components'
 import { CaptureControls } from './components/CaptureControls'
@@ -19,7 +19,7 @@ export function RecordScreen({ navigation }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
   const { microphonePermission, recorderError, isSilenced, status } = useSelector(selectCapture)
-  const isCramped = useIsCramped()
+  const isNarrowLayout = useIsNarrowLayout()
   const isFocused = useIsFocused()
   const isVisible = useIsAppActive() && isFocused
   const isGranted = microphonePermission === 'granted'
@@ -56,7 +56,7 @@ export function RecordScreen({ navigation }) {
       }
       footer={
         <>
-          {!isCramped && formatSelector}
+          {!isNarrowLayout && formatSelector}
           <CaptureReadout isUnavailable={isUnavailable} />
           <CaptureControls isUnavailable={isUnavailable} />
         </>
@@ -73,7 +73,7 @@ export function RecordScreen({ navigation }) {
       <OngoingNoiseCard />
       {isFocused && <DraftNotice />}
       <MeterPanel isVisible={isVisible} />
-      {isCramped && formatSelector}
+      {isNarrowLayout && formatSelector}
       <LowStorageDialog />
     </Screen>
   )

@@ -6,7 +6,7 @@ import {
   getControl,
   launchOnDevice,
   prepareDevice,
-  press,
+  pressControls,
   recordFor,
   relaunchApp,
   renderApp,
@@ -31,7 +31,7 @@ describe('the microphone', () => {
   it('starts the meter once it is allowed', async () => {
     await launchWithMicrophone({ permission: 'undetermined' })
 
-    await press('Allow microphone')
+    await pressControls('Allow microphone')
     await advanceTime(500)
 
     expect(screen.getByText('Moderate')).toBeOnTheScreen()
@@ -42,7 +42,7 @@ describe('the microphone', () => {
       permission: 'undetermined',
       promptResult: 'blocked'
     })
-    await press('Allow microphone')
+    await pressControls('Allow microphone')
 
     await setAppState('background')
     device.microphone.permission = 'granted'
@@ -56,7 +56,7 @@ describe('the microphone', () => {
     expect(getControl('Start recording')).toBeDisabled()
 
     device.microphone.isAvailable = true
-    await press('Try again')
+    await pressControls('Try again')
 
     expect(getControl('Start recording')).toBeEnabled()
   })
@@ -74,7 +74,7 @@ describe('the idle meter', () => {
   it('stops when the tab is hidden', async () => {
     const { device } = await renderApp()
 
-    await press('Calendar')
+    await pressControls('Calendar')
 
     expect(device.microphone.capture).toBeNull()
   })
@@ -109,7 +109,7 @@ describe('the format', () => {
 
   it('is remembered over a relaunch', async () => {
     const { device } = await renderApp()
-    await press('WAV')
+    await pressControls('WAV')
 
     await relaunchApp(device)
 
@@ -129,7 +129,7 @@ describe('a recording', () => {
   it('shows its timer and running peak', async () => {
     await launchWithMicrophone({ getDbfs: index => (index === 5 ? -29 : -60) })
 
-    await press('Start recording')
+    await pressControls('Start recording')
     await advanceTime(3100)
 
     expect(screen.getByText('00:03')).toBeOnTheScreen()
@@ -138,17 +138,17 @@ describe('a recording', () => {
 
   it('continues on other screens, which lead back to it', async () => {
     await renderApp()
-    await press('Start recording', 'Calendar', 'Search')
+    await pressControls('Start recording', 'Calendar', 'Search')
     await advanceTime(2000)
 
-    await press('Recording 00:02')
+    await pressControls('Recording 00:02')
 
     expect(getControl('Stop recording')).toBeEnabled()
   })
 
   it('continues in the background', async () => {
     await renderApp()
-    await press('Start recording')
+    await pressControls('Start recording')
 
     await setAppState('background')
     await advanceTime(4000)
@@ -161,7 +161,7 @@ describe('a recording', () => {
     await renderApp()
     await recordFor(2000)
 
-    await press('Add note', 'Music', 'Save')
+    await pressControls('Add note', 'Music', 'Save')
 
     expect(screen.getByText('Monday 18 January 2027')).toBeOnTheScreen()
     expect(screen.getByText('Music')).toBeOnTheScreen()
@@ -180,17 +180,17 @@ describe('a recording', () => {
     const { device } = await renderApp()
     device.disk.setFreeBytes(40_000_000)
 
-    await press('WAV', 'Start recording')
+    await pressControls('WAV', 'Start recording')
     expect(screen.getByText(/about 5 minutes of WAV/)).toBeOnTheScreen()
 
-    await press('Record anyway')
+    await pressControls('Record anyway')
     expect(getControl('Stop recording')).toBeEnabled()
   })
 
   it('says when no sound reaches the microphone', async () => {
     await launchWithMicrophone({ getDbfs: () => -160 })
 
-    await press('Start recording')
+    await pressControls('Start recording')
     await advanceTime(3200)
 
     expect(screen.getByText('No sound is reaching the microphone')).toBeOnTheScreen()
@@ -199,18 +199,18 @@ describe('a recording', () => {
   it('shows when auto-stop will end it', async () => {
     await renderApp()
 
-    await press('Start recording', 'Auto-stop', '30 min')
+    await pressControls('Start recording', 'Auto-stop', '30 min')
 
     expect(getControl('Stops at 21:00')).toBeOnTheScreen()
   })
 
   it('can be opened from the notice after a force-quit', async () => {
     const { device } = await renderApp()
-    await press('Start recording')
+    await pressControls('Start recording')
     await advanceTime(2000)
     await relaunchApp(device)
 
-    await press('Open')
+    await pressControls('Open')
 
     expect(screen.getByText(/The app was closed or the phone turned off/)).toBeOnTheScreen()
   })

@@ -2,7 +2,7 @@ import {
   advanceTime,
   launchOnDevice,
   prepareDevice,
-  press,
+  pressControls,
   setAppState
 } from '../../../test/support/renderApp'
 
@@ -37,7 +37,7 @@ async function startVaryingRecording() {
   const device = await prepareDevice()
   device.microphone.getDbfs = index => -20 - index
   const app = await launchOnDevice(device)
-  await press('Start recording')
+  await pressControls('Start recording')
   await advanceTime(1100)
   return app
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { listNoteRows, pickDate, press, renderApp } from '../../../test/support/renderApp'
+import { listNoteRows, pickDate, pressControls, renderApp } from '../../../test/support/renderApp'
 
 const renderOngoingNoise = () =>
   renderApp({
@@ -10,7 +10,7 @@ const renderOngoingNoise = () =>
 it('shows a noise that a note marks as still going', async () => {
   await renderApp()
 
-  await press('Write entry', '15 min earlier', 'Still going', 'Save')
+  await pressControls('Write entry', '15 min earlier', 'Still going', 'Save')
 
   expect(screen.getByText('Still going since 20:15')).toBeOnTheScreen()
 })
@@ -18,7 +18,7 @@ it('shows a noise that a note marks as still going', async () => {
 it('ends it now', async () => {
   const { device } = await renderOngoingNoise()
 
-  await press('It stopped now')
+  await pressControls('It stopped now')
 
   expect(listNoteRows(device)).toMatchObject([
     { isOngoing: 0, noiseEnd: expect.stringContaining('T20:30') }

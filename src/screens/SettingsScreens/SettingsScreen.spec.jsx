@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
-import { getControl, press, relaunchApp, renderApp } from '../../../test/support/renderApp'
+import { getControl, pressControls, relaunchApp, renderApp } from '../../../test/support/renderApp'
 import { dependencies } from '../../../package.json'
 import { getDiarySettings } from '../../store/db/settingsTable'
 import { selectPreferences } from '../../store/preferences'
@@ -9,21 +9,21 @@ import licenses from './licenses.json'
 
 async function openSettings() {
   const app = await renderApp()
-  await press('Settings')
+  await pressControls('Settings')
   return app
 }
 
 describe('Settings', () => {
   it('keeps the chosen appearance after a relaunch', async () => {
     const { device } = await openSettings()
-    await press(/^Appearance/, 'Dark')
+    await pressControls(/^Appearance/, 'Dark')
     const { store } = await relaunchApp(device)
     expect(selectPreferences(store.getState()).appearance).toBe('dark')
   })
 
   it('sets the peak hold time', async () => {
     const { store } = await openSettings()
-    await press(/^Peak hold time/, '3 seconds')
+    await pressControls(/^Peak hold time/, '3 seconds')
     expect(selectPreferences(store.getState()).meterPeakHoldMs).toBe(3000)
   })
 
@@ -34,7 +34,7 @@ describe('Settings', () => {
 
   it('says whether the phone’s own backup includes the diary', async () => {
     await openSettings()
-    await press(/^Privacy/)
+    await pressControls(/^Privacy/)
     const text =
       Platform.OS === 'ios' ? /backup includes your diary/ : /does not include your diary/
     expect(screen.getByText(text)).toBeOnTheScreen()
@@ -44,7 +44,7 @@ describe('Settings', () => {
 describe('night hours', () => {
   it('are saved in the diary, past midnight too', async () => {
     const { services } = await openSettings()
-    await press(/^Night hours/, 'Start an hour later', 'End an hour earlier', 'Save')
+    await pressControls(/^Night hours/, 'Start an hour later', 'End an hour earlier', 'Save')
     expect((await getDiarySettings(services.db)).nightHours).toEqual({
       nightStartHour: 0,
       nightEndHour: 6
@@ -54,14 +54,14 @@ describe('night hours', () => {
 
   it('cannot start and end at the same hour', async () => {
     await openSettings()
-    await press(/^Night hours/, ...Array(8).fill('Start an hour later'))
+    await pressControls(/^Night hours/, ...Array(8).fill('Start an hour later'))
     expect(getControl('Save')).toBeDisabled()
   })
 
   it('stay in their dialog if saving fails', async () => {
     const { device } = await openSettings()
     device.database.execute('PRAGMA query_only = ON')
-    await press(/^Night hours/, 'Start an hour earlier', 'Save')
+    await pressControls(/^Night hours/, 'Start an hour earlier', 'Save')
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen()
     expect(screen.getByText('22:00')).toBeOnTheScreen()
   })
@@ -75,7 +75,7 @@ describe('open-source licences', () => {
 
   it('show a package’s own text', async () => {
     await openSettings()
-    await press(/^Open-source licences/, /^abort-controller/)
+    await pressControls(/^Open-source licences/, /^abort-controller/)
     expect(screen.getByText(/^Permission is hereby granted/)).toBeOnTheScreen()
   })
 })

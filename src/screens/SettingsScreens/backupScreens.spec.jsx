@@ -3,7 +3,13 @@ import { act, screen } from '@testing-library/react-native'
 import { readManifest, removeEntry } from '../../../test/backup/archiveEdits'
 import { createArchive, insertDiary, listCachedFiles } from '../../../test/backup/backupHarness'
 import { buildDiary, buildRecording, buildWrittenEntry } from '../../../test/backup/diaryRows'
-import { advanceTime, getControl, press, renderApp, settle } from '../../../test/support/renderApp'
+import {
+  advanceTime,
+  getControl,
+  pressControls,
+  renderApp,
+  flushUpdates
+} from '../../../test/support/renderApp'
 import { diaryChanged } from '../../store/diary'
 import { createTimestamp } from '../../tools/timestamps'
 
@@ -20,7 +26,7 @@ async function addToDiary(app, diary) {
   act(() => {
     app.store.dispatch(diaryChanged())
   })
-  await settle()
+  await flushUpdates()
 }
 
 /** Adds one recording and `count - 1` written entries, all made now. */
@@ -37,7 +43,7 @@ async function addNewEntries(app, count, firstIndex = 0) {
 
 async function openCalendarWithEntries(count) {
   const app = await renderApp()
-  await press('Calendar')
+  await pressControls('Calendar')
   await addNewEntries(app, count)
   return app
 }
@@ -45,7 +51,7 @@ async function openCalendarWithEntries(count) {
 async function chooseFile(bytes) {
   const app = await renderApp()
   app.device.pickedDocument = { name: 'backup.zip', bytes }
-  await press('Settings', /^Restore/, 'Choose a backup file')
+  await pressControls('Settings', /^Restore/, 'Choose a backup file')
   return app
 }
 
@@ -53,7 +59,7 @@ describe('Back up', () => {
   it('saves the diary and shows the date', async () => {
     const app = await renderApp()
     await addToDiary(app, buildDiary())
-    await press('Settings', /^Back up/, 'Save to files')
+    await pressControls('Settings', /^Back up/, 'Save to files')
     expect(readManifest(app.device.savedDocument.bytes).recordings).toHaveLength(3)
     expect(screen.getByText('Last made on 18 Jan 2027 at 20:30')).toBeOnTheScreen()
   })
@@ -66,7 +72,7 @@ describe('Back up', () => {
       await new Promise(resolve => setTimeout(resolve, 1000))
       return computeSha256(path)
     }
-    await press('Settings', /^Back up/, 'Cancel')
+    await pressControls('Settings', /^Back up/, 'Cancel')
     await advanceTime(5000)
     expect(screen.queryByText(/Backing up|Your backup is ready/)).toBeNull()
   })
@@ -74,7 +80,7 @@ describe('Back up', () => {
   it('says how much space it needs', async () => {
     const { device } = await renderApp()
     device.disk.setFreeBytes(12_000_000)
-    await press('Settings', /^Back up/)
+    await pressControls('Settings', /^Back up/)
     expect(screen.getByText(/needs 20\.0 MB .* has 12\.0 MB/)).toBeOnTheScreen()
   })
 })
@@ -97,21 +103,21 @@ describe('the backup reminder', () => {
 
   it('starts a backup, and is gone once that is saved', async () => {
     await openCalendarWithEntries(10)
-    await press('Back up', 'Save to files', 'Back')
+    await pressControls('Back up', 'Save to files', 'Back')
     expect(getControl('Export diary')).toBeOnTheScreen()
     expect(screen.queryByText(REMINDER)).toBeNull()
   })
 
   it('stays dismissed for 9 more entries', async () => {
     const app = await openCalendarWithEntries(10)
-    await press('Dismiss backup reminder')
+    await pressControls('Dismiss backup reminder')
     await addNewEntries(app, 9, 10)
     expect(screen.queryByText(REMINDER)).toBeNull()
   })
 
   it('returns after 10 more entries, with the full count', async () => {
     const app = await openCalendarWithEntries(10)
-    await press('Dismiss backup reminder')
+    await pressControls('Dismiss backup reminder')
     await addNewEntries(app, 10, 10)
     expect(screen.getByText('20 entries are not in a backup')).toBeOnTheScreen()
   })
@@ -125,20 +131,20 @@ describe('Restore', () => {
 
   it('adds the entries once confirmed', async () => {
     const { device } = await chooseFile(archive)
-    await press('Restore')
+    await pressControls('Restore')
     expect(screen.getByText('Your diary is restored')).toBeOnTheScreen()
     expect(device.database.execute('SELECT id FROM diaryEntries').rows).toHaveLength(4)
   })
 
   it('has nothing to do the second time', async () => {
     await chooseFile(archive)
-    await press('Restore', 'Back', /^Restore/, 'Choose a backup file')
+    await pressControls('Restore', 'Back', /^Restore/, 'Choose a backup file')
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen()
   })
 
   it('discards the unpacked files when the user goes back', async () => {
     const app = await chooseFile(archive)
-    await press('Back')
+    await pressControls('Back')
     expect(listCachedFiles(app)).toEqual([])
   })
 
@@ -155,7 +161,7 @@ describe('Restore', () => {
 
   it('is unavailable while recording', async () => {
     await renderApp()
-    await press('Start recording', 'Settings')
+    await pressControls('Start recording', 'Settings')
     expect(getControl(/^Restore/)).toBeDisabled()
   })
 })

@@ -10,7 +10,7 @@ import {
   listChoiceLabels
 } from '../../i18n/entryText'
 import { formatDuration } from '../../i18n/formatters'
-import { getLevelColor, useIsCramped, useStyles } from '../../styles'
+import { getLevelColor, useIsNarrowLayout, useStyles } from '../../styles'
 import { Dot, Icon, Tag, Text, Touchable, useFormatters } from '../../ui'
 
 function getNoteHeadline(note) {
@@ -27,7 +27,7 @@ export function EntryRow({ entry, showsDate, isFirst, isLast, onPress }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const formatters = useFormatters()
-  const isCramped = useIsCramped()
+  const isNarrowLayout = useIsNarrowLayout()
   const { recording, note } = entry
   const headline = getNoteHeadline(note)
 
@@ -38,20 +38,20 @@ export function EntryRow({ entry, showsDate, isFirst, isLast, onPress }) {
       style={[styles.root, isFirst && styles.first, isLast && styles.last]}
       contentStyle={[styles.content, !isFirst && styles.divided]}
     >
-      <View style={[styles.columns, isCramped && styles.stacked]}>
+      <View style={[styles.columns, isNarrowLayout && styles.stacked]}>
         <View style={styles.times}>
           <Text variant="strong">{formatters.formatTime(entry.startedAt)}</Text>
           <Text variant="small" color="secondaryText">
             {recording ? formatDuration(recording.durationMs) : describePeriodLength(entry)}
           </Text>
         </View>
-        <View style={isCramped ? styles.stackedSummary : styles.summary}>
+        <View style={isNarrowLayout ? styles.stackedSummary : styles.summary}>
           {showsDate && (
             <Text variant="label" color="secondaryText">
               {formatters.formatShortWeekdayAndDate(entry.localDate)}
             </Text>
           )}
-          <Text numberOfLines={isCramped ? 2 : 1} color={headline ? 'text' : 'secondaryText'}>
+          <Text numberOfLines={isNarrowLayout ? 2 : 1} color={headline ? 'text' : 'secondaryText'}>
             {headline || t(note ? 'calendar.row.noDescription' : 'calendar.row.noNote')}
           </Text>
           <EntryTags recording={recording} note={note} />

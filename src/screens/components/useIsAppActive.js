@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 
-function subscribe(onChange) {
+function subscribeToAppState(onChange) {
   const subscription = AppState.addEventListener('change', onChange)
   return () => subscription.remove()
 }
@@ -9,4 +9,4 @@ function subscribe(onChange) {
 // iOS is 'inactive' behind a system prompt or the control centre, where the app is still visible.
 const getIsActive = () => AppState.currentState !== 'background'
 
-export const useIsAppActive = () => useSyncExternalStore(subscribe, getIsActive)
+export const useIsAppActive = () => useSyncExternalStore(subscribeToAppState, getIsActive)

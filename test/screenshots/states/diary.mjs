@@ -1,10 +1,10 @@
-import { getControl, getVisibleText, openCalendar, press } from '../../e2e/preview.mjs'
+import { getControl, getVisibleText, openCalendar, pressControls } from '../../e2e/preview.mjs'
 
 /** A state that pressing the buttons `names` on the Calendar reaches. It shows `expectedText`. */
 function defineState(name, scenario, names, expectedText) {
   async function reach(page) {
     await openCalendar(page)
-    await press(page, ...names)
+    await pressControls(page, ...names)
     await getVisibleText(page, expectedText).scrollIntoViewIfNeeded()
   }
   return { name, scenario, reach }
@@ -13,7 +13,7 @@ function defineState(name, scenario, names, expectedText) {
 function defineSearchState(name, searchText, expectedText) {
   async function reach(page) {
     await openCalendar(page)
-    await press(page, 'Search')
+    await pressControls(page, 'Search')
     await getControl(page, 'Search your notes', 'textbox').fill(searchText)
     await getVisibleText(page, expectedText).waitFor()
   }
@@ -56,9 +56,9 @@ export const STATES = [
     name: 'entry-while-recording',
     scenario: 'sample',
     async reach(page) {
-      await press(page, 'Start recording')
+      await pressControls(page, 'Start recording')
       await openCalendar(page)
-      await press(page, SHOUTING_ROW)
+      await pressControls(page, SHOUTING_ROW)
       await getVisibleText(page, 'Playback is off').waitFor()
     }
   },
@@ -67,7 +67,7 @@ export const STATES = [
     scenario: 'unusual',
     async reach(page) {
       await openCalendar(page)
-      await press(page, /Long note/)
+      await pressControls(page, /Long note/)
       await page.evaluate(() => {
         const { device, store } = window.preview
         const [{ id }] = device.database.execute(
@@ -89,7 +89,7 @@ export const STATES = [
     scenario: 'sample',
     async reach(page) {
       await openCalendar(page)
-      await press(page, /^Patterns/)
+      await pressControls(page, /^Patterns/)
       await page.evaluate(() => window.preview.device.database.execute('DELETE FROM recordings'))
       await page.evaluate(() => window.preview.device.database.execute('DELETE FROM notes'))
       await getControl(page, '14 days', 'radio').click()

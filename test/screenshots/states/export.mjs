@@ -1,10 +1,10 @@
-import { getControl, getVisibleText, openCalendar, press } from '../../e2e/preview.mjs'
+import { getControl, getVisibleText, openCalendar, pressControls } from '../../e2e/preview.mjs'
 
 /** A state that `act(page)` reaches from Export diary. It shows `expectedText`. */
 function defineState(name, scenario, expectedText, act) {
   async function reach(page) {
     await openCalendar(page)
-    await press(page, 'Export diary')
+    await pressControls(page, 'Export diary')
     await act?.(page)
     await getVisibleText(page, expectedText).scrollIntoViewIfNeeded()
   }
@@ -13,9 +13,9 @@ function defineState(name, scenario, expectedText, act) {
 
 const includeRecordings = page => getControl(page, 'Include recordings', 'switch').click()
 
-const choose = (page, name) => getControl(page, name, 'radio').click()
+const chooseOption = (page, name) => getControl(page, name, 'radio').click()
 
-const fill = (page, label, text) => getControl(page, label, 'textbox').fill(text)
+const fillField = (page, label, text) => getControl(page, label, 'textbox').fill(text)
 
 /** Makes every audio file appear to have `sizeBytes`, and selects a range that reads the sizes. */
 async function simulateFileSizes(page, sizeBytes) {
@@ -25,25 +25,25 @@ async function simulateFileSizes(page, sizeBytes) {
     files.listDirectory = async path =>
       (await listDirectory(path)).map(file => ({ ...file, sizeBytes: size }))
   }, sizeBytes)
-  await choose(page, '3 months')
+  await chooseOption(page, '3 months')
 }
 
 async function openRecordings(page) {
   await includeRecordings(page)
-  await press(page, /recordings chosen/)
+  await pressControls(page, /recordings chosen/)
 }
 
 async function pickFromDate(page, localDate) {
-  await press(page, /^From/)
+  await pressControls(page, /^From/)
   await page.getByLabel('Date', { exact: true }).fill(localDate)
-  await press(page, 'Done')
+  await pressControls(page, 'Done')
 }
 
 async function fillDetails(page, name = 'Your Name') {
-  await press(page, /Your details/)
-  await fill(page, 'Kept by', name)
-  await fill(page, 'Address', 'Flat 2, 10 Example Road\nExample Town')
-  await fill(page, 'Case reference', 'NN-2027-0142')
+  await pressControls(page, /Your details/)
+  await fillField(page, 'Kept by', name)
+  await fillField(page, 'Address', 'Flat 2, 10 Example Road\nExample Town')
+  await fillField(page, 'Case reference', 'NN-2027-0142')
 }
 
 export const STATES = [
@@ -55,7 +55,7 @@ export const STATES = [
     await page.evaluate(() => {
       window.preview.services.files.listDirectory = () => Promise.reject(new Error('Simulated'))
     })
-    await choose(page, 'Last month')
+    await chooseOption(page, 'Last month')
   }),
   defineState('export-with-recordings', 'sample', 'recordings chosen', includeRecordings),
   defineState('export-too-large', 'sample', 'too large for most email', async page => {
@@ -65,44 +65,44 @@ export const STATES = [
   defineState('export-missing-file', 'unusual', 'audio file is missing'),
   defineState('export-details-left-out', 'sample', 'Left out', async page => {
     await fillDetails(page)
-    await press(page, 'Save')
+    await pressControls(page, 'Save')
     await getControl(page, 'Include your details', 'switch').click()
   }),
   defineState('export-unprintable', 'sample', 'cannot be printed', async page => {
     await fillDetails(page, '姓名')
-    await press(page, 'Save')
+    await pressControls(page, 'Save')
   }),
   defineState('export-running', 'sample', 'Writing the PDF', async page => {
     await page.evaluate(() => {
       window.preview.services.files.appendBytes = () => new Promise(() => {})
     })
-    await press(page, 'Generate')
+    await pressControls(page, 'Generate')
   }),
   defineState('export-no-space', 'sample', 'enough free space', async page => {
     await page.evaluate(() => window.preview.device.disk.setFreeBytes(100))
-    await press(page, 'Generate')
+    await pressControls(page, 'Generate')
   }),
   defineState('export-choose', 'sample', 'Choose recordings', openRecordings),
   defineState('export-choose-loudest', 'sample', 'small enough for email', async page => {
     await simulateFileSizes(page, 1_300_000)
     await openRecordings(page)
-    await choose(page, 'Loudest for email')
+    await chooseOption(page, 'Loudest for email')
   }),
   defineState('export-choose-none-fit', 'sample', 'too large for that', async page => {
     await simulateFileSizes(page, 20_000_000)
     await openRecordings(page)
-    await choose(page, 'Loudest for email')
+    await chooseOption(page, 'Loudest for email')
   }),
   defineState('export-no-effect', 'unusual', 'Tap an entry', page =>
-    press(page, /no effect noted/)
+    pressControls(page, /no effect noted/)
   ),
   defineState('export-no-effect-done', 'sample', 'Every entry has an effect', async page => {
     await pickFromDate(page, '2027-01-12')
-    await press(page, /no effect noted/, /Hammering/)
+    await pressControls(page, /no effect noted/, /Hammering/)
     await getControl(page, 'Woke me up', 'checkbox').click()
-    await press(page, 'Save')
+    await pressControls(page, 'Save')
   }),
-  defineState('details', 'empty', 'All are optional', page => press(page, /Your details/)),
+  defineState('details', 'empty', 'All are optional', page => pressControls(page, /Your details/)),
   defineState('details-filled', 'empty', 'All are optional', fillDetails),
   defineState('details-too-long', 'empty', 'or fewer', page =>
     fillDetails(page, 'Name '.repeat(70))

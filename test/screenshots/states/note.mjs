@@ -1,17 +1,17 @@
-import { getControl, getVisibleText, press } from '../../e2e/preview.mjs'
+import { getControl, getVisibleText, pressControls } from '../../e2e/preview.mjs'
 
 async function typeDescription(page, text) {
-  await press(page, 'Write entry')
+  await pressControls(page, 'Write entry')
   await getControl(page, 'Description', 'textbox').fill(text)
 }
 
 export const STATES = [
-  { name: 'note-empty', scenario: 'empty', reach: page => press(page, 'Write entry') },
+  { name: 'note-empty', scenario: 'empty', reach: page => pressControls(page, 'Write entry') },
   {
     name: 'note-while-recording',
     scenario: 'sample',
     async reach(page) {
-      await press(page, 'Start recording', 'Add note', 'Same as last time', '1 h earlier')
+      await pressControls(page, 'Start recording', 'Add note', 'Same as last time', '1 h earlier')
       await getControl(page, 'Still going', 'checkbox').click()
       await getControl(page, 'Description', 'textbox').fill(
         'Bass and shouting from the flat above.'
@@ -23,21 +23,21 @@ export const STATES = [
     scenario: 'empty',
     async reach(page) {
       await typeDescription(page, 'Bass again. '.repeat(170))
-      await press(page, 'Save')
+      await pressControls(page, 'Save')
     }
   },
   {
     name: 'note-time-picker',
     scenario: 'empty',
-    reach: page => press(page, 'Write entry', /^Noise stopped/)
+    reach: page => pressControls(page, 'Write entry', /^Noise stopped/)
   },
   {
     name: 'note-time-error',
     scenario: 'empty',
     async reach(page) {
-      await press(page, 'Write entry', /^Noise stopped/)
+      await pressControls(page, 'Write entry', /^Noise stopped/)
       await page.getByLabel('Date').fill('2027-01-18T19:00')
-      await press(page, 'Done', 'Save')
+      await pressControls(page, 'Done', 'Save')
     }
   },
   {
@@ -46,7 +46,7 @@ export const STATES = [
     async reach(page) {
       await typeDescription(page, 'Drilling')
       await page.evaluate(() => window.preview.device.database.execute('DROP TABLE notes'))
-      await press(page, 'Save')
+      await pressControls(page, 'Save')
       await getVisibleText(page, 'could not be saved').waitFor()
     }
   },
@@ -55,7 +55,7 @@ export const STATES = [
     scenario: 'empty',
     async reach(page) {
       await typeDescription(page, 'Drilling')
-      await press(page, 'Cancel')
+      await pressControls(page, 'Cancel')
     }
   }
 ]

@@ -1,9 +1,9 @@
-import { getControl, getVisibleText, press, waitForStorage } from '../../e2e/preview.mjs'
+import { getControl, getVisibleText, pressControls, waitForStorage } from '../../e2e/preview.mjs'
 
 const waitForText = (page, text) => getVisibleText(page, text).waitFor()
 
 async function recordUntil(page, elapsed) {
-  await press(page, 'Start recording')
+  await pressControls(page, 'Start recording')
   await waitForText(page, elapsed)
 }
 
@@ -28,18 +28,18 @@ export const STATES = [
     name: 'record-recording',
     scenario: 'empty',
     async reach(page) {
-      await press(page, 'Auto-stop')
+      await pressControls(page, 'Auto-stop')
       await getControl(page, '30 min', 'radio').click()
       await recordUntil(page, '00:09')
     }
   },
-  { name: 'record-auto-stop', scenario: 'empty', reach: page => press(page, 'Auto-stop') },
+  { name: 'record-auto-stop', scenario: 'empty', reach: page => pressControls(page, 'Auto-stop') },
   {
     name: 'record-saved',
     scenario: 'empty',
     async reach(page) {
       await recordUntil(page, '00:02')
-      await press(page, 'Stop recording')
+      await pressControls(page, 'Stop recording')
       await waitForText(page, 'Recording saved')
     }
   },
@@ -56,7 +56,7 @@ export const STATES = [
     name: 'record-silenced',
     scenario: 'silenced',
     async reach(page) {
-      await press(page, 'Start recording')
+      await pressControls(page, 'Start recording')
       await waitForText(page, 'No sound is reaching')
     }
   },
@@ -64,7 +64,7 @@ export const STATES = [
     name: 'record-low-storage',
     scenario: 'low-storage',
     async reach(page) {
-      await press(page, 'Start recording')
+      await pressControls(page, 'Start recording')
       await waitForText(page, 'Record anyway')
     }
   },
@@ -77,7 +77,7 @@ export const STATES = [
     name: 'record-unfinished-note',
     scenario: 'empty',
     async reach(page) {
-      await press(page, 'Write entry')
+      await pressControls(page, 'Write entry')
       await getControl(page, 'Description', 'textbox').fill('Half a sent')
       await page.waitForFunction(() =>
         window.preview.device.keyValues.get('persist:noteDrafts')?.includes('Half a sent')

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs'
 import { unzipSync, zipSync } from 'fflate'
 
 import { chooseBackup, downloadBackup } from '../../e2e/backupSteps.mjs'
-import { getVisibleText, openCalendar, press } from '../../e2e/preview.mjs'
+import { getVisibleText, openCalendar, pressControls } from '../../e2e/preview.mjs'
 
 const FIXTURE_BYTES = new Uint8Array(
   readFileSync(new URL('../../fixtures/version1/backup.zip', import.meta.url))
@@ -11,7 +11,7 @@ const FIXTURE_BYTES = new Uint8Array(
 /** A state that `act(page)` reaches from Settings. It shows `expectedText`. */
 function defineState(name, scenario, expectedText, act) {
   async function reach(page) {
-    await press(page, 'Settings')
+    await pressControls(page, 'Settings')
     await act?.(page)
     await getVisibleText(page, expectedText).scrollIntoViewIfNeeded()
   }
@@ -19,7 +19,7 @@ function defineState(name, scenario, expectedText, act) {
 }
 
 const definePressState = (name, names, expectedText, scenario = 'sample') =>
-  defineState(name, scenario, expectedText, page => press(page, ...names))
+  defineState(name, scenario, expectedText, page => pressControls(page, ...names))
 
 /** Makes a method of a service wait for ever, so that the step that calls it stays on screen. */
 function stallService(page, serviceName, methodName) {
@@ -33,7 +33,7 @@ function stallService(page, serviceName, methodName) {
 
 async function restoreFixture(page) {
   await chooseBackup(page, FIXTURE_BYTES)
-  await press(page, 'Restore the rest')
+  await pressControls(page, 'Restore the rest')
 }
 
 export const STATES = [
@@ -54,7 +54,7 @@ export const STATES = [
     name: 'settings-while-recording',
     scenario: 'sample',
     async reach(page) {
-      await press(page, 'Start recording', 'Settings')
+      await pressControls(page, 'Start recording', 'Settings')
       await getVisibleText(page, 'Not available while recording').waitFor()
     }
   },
@@ -68,22 +68,22 @@ export const STATES = [
   },
   defineState('backup-running', 'sample', '30%', async page => {
     await stallService(page, 'archiver', 'zip')
-    await press(page, /^Back up/)
+    await pressControls(page, /^Back up/)
   }),
   definePressState('backup-ready', [/^Back up/], 'Your backup is ready'),
   defineState('backup-save-failed', 'unusual', 'was not saved', async page => {
     await page.evaluate(() => (window.preview.device.saveDialogResult = 'failed'))
-    await press(page, /^Back up/, 'Save to files')
+    await pressControls(page, /^Back up/, 'Save to files')
   }),
   defineState('backup-saved', 'sample', 'Backup saved', downloadBackup),
   defineState('backup-no-space', 'sample', 'No backup was made', async page => {
     await page.evaluate(() => window.preview.device.disk.setFreeBytes(12_000_000))
-    await press(page, /^Back up/)
+    await pressControls(page, /^Back up/)
   }),
   definePressState('restore', [/^Restore/], 'Bring your diary back', 'empty'),
   defineState('restore-opening', 'empty', 'Opening the file', async page => {
     await stallService(page, 'documentPicker', 'pickFile')
-    await press(page, /^Restore/, 'Choose a backup file')
+    await pressControls(page, /^Restore/, 'Choose a backup file')
   }),
   defineState('restore-checking', 'empty', '70%', async page => {
     await stallService(page, 'files', 'computeSha256')

@@ -10,7 +10,7 @@ import { wasNoteEdited } from '../../../tools/noteValues'
 import { getExportFileNames } from '../../exportFileNames'
 import { hasUnprintableNote } from '../../originalText'
 import { TEXT_STYLES } from '../pdfStyles'
-import { drawTable, placeColumns } from '../table'
+import { drawTable, positionColumns } from '../table'
 import { measureLines } from '../typesetter'
 import { createNumberColumn } from './numberColumn'
 import { layOutRecordingPanel } from './recordingPanel'
@@ -70,7 +70,7 @@ function layOutTail(flow, entry, remarks, x, formatters) {
 }
 
 export function drawEntriesTable(flow, { range, entries }, { formatters, onRowDrawn }) {
-  const columns = placeColumns(flow, {
+  const columns = positionColumns(flow, {
     number: createNumberColumn(flow, entries),
     when: { title: t('pdf.entries.when'), width: 112 },
     noise: { title: t('pdf.entries.noise'), weight: 6 },

@@ -1,7 +1,7 @@
 import { formatFileSize } from '../../../i18n/formatters'
 import { i18n } from '../../../i18n/i18n'
 import { TEXT_STYLES } from '../pdfStyles'
-import { drawTable, placeColumns } from '../table'
+import { drawTable, positionColumns } from '../table'
 import { createNumberColumn } from './numberColumn'
 
 const { t } = i18n
@@ -9,7 +9,7 @@ const { caption, fingerprint, secondaryBody } = TEXT_STYLES
 
 /** Lists every recording, so that a file sent later can still be checked against this document. */
 export function drawFilesTable(flow, { entries, includedIds }, { onRowDrawn }) {
-  const columns = placeColumns(flow, {
+  const columns = positionColumns(flow, {
     number: createNumberColumn(flow, entries),
     file: { title: t('pdf.files.file'), weight: 1 },
     size: { title: t('pdf.files.size'), width: 36 },

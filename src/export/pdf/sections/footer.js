@@ -10,14 +10,16 @@ const GAP_ABOVE = 16
 const PAGE_LABEL_WIDTH = 100
 
 export function drawFooter(flow, { range, userDetails }, { pageNumber, isLastPage, formatters }) {
-  const wrap = text => flow.wrapText(text, STYLE, flow.width - PAGE_LABEL_WIDTH)
+  const wrapFooterText = text => flow.wrapText(text, STYLE, flow.width - PAGE_LABEL_WIDTH)
   const title = joinParts([t('pdf.title'), describeRange(range, formatters)])
   const reference = userDetails?.caseReference
-  const lines = wrap(joinParts([title, reference && t('pdf.footer.reference', { reference })]))
+  const lines = wrapFooterText(
+    joinParts([title, reference && t('pdf.footer.reference', { reference })])
+  )
   const y = flow.bottom + GAP_ABOVE
 
   // A reference that needs a second line appears only among the user's details.
-  flow.drawLines(lines.length === 1 ? lines : wrap(title), flow.left, y)
+  flow.drawLines(lines.length === 1 ? lines : wrapFooterText(title), flow.left, y)
   const pageLabel = joinParts([
     t('pdf.footer.page', { pageNumber }),
     isLastPage && t('pdf.footer.end')

@@ -32,7 +32,7 @@ function drawTitle(flow, { range, createdAt }, summary, formatters) {
 async function drawUserDetails(flow, userDetails) {
   const width = (flow.width - DETAILS_COLUMN_GAP) / 2
   const rowCount = USER_DETAIL_FIELDS.length / 2
-  const placeField = (field, x) => ({
+  const positionField = (field, x) => ({
     label: t(`export.details.labels.${field}`),
     value: userDetails[field],
     x,
@@ -42,8 +42,8 @@ async function drawUserDetails(flow, userDetails) {
   flow.y += 16
   for (let index = 0; index < rowCount; index++) {
     await drawWritingFields(flow, [
-      placeField(USER_DETAIL_FIELDS[index], flow.left),
-      placeField(USER_DETAIL_FIELDS[index + rowCount], flow.right - width)
+      positionField(USER_DETAIL_FIELDS[index], flow.left),
+      positionField(USER_DETAIL_FIELDS[index + rowCount], flow.right - width)
     ])
   }
 }

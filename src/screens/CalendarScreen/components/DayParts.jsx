@@ -2,16 +2,16 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { useIsCramped, useStyles } from '../../../styles'
+import { useIsNarrowLayout, useStyles } from '../../../styles'
 import { Button, Divider, Text, useFormatters } from '../../../ui'
 
 export function DayHeader({ date, onWriteEntry }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const isCramped = useIsCramped()
+  const isNarrowLayout = useIsNarrowLayout()
   const { formatWeekdayAndDay } = useFormatters()
   return (
-    <View style={[styles.header, !isCramped && styles.row]}>
+    <View style={[styles.header, !isNarrowLayout && styles.row]}>
       <Text role="heading" variant="strong" style={styles.date}>
         {formatWeekdayAndDay(date)}
       </Text>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Calendar } from 'react-native-calendars'
 
-import { useIsCramped, useStyles } from '../../../styles'
+import { useIsNarrowLayout, useStyles } from '../../../styles'
 import { addMonthsToDate } from '../../../tools/dateRanges'
 import { getFirstWeekday, listWeekdays } from '../../../tools/firstWeekday'
 import { Button, Card, IconButton, Text, usePhone } from '../../../ui'
@@ -16,7 +16,7 @@ const NoHeader = () => null
 export function MonthCard({ month, today, selectedDate, daySummaries, onShowMonth, onSelectDate }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const isCramped = useIsCramped()
+  const isNarrowLayout = useIsNarrowLayout()
   const { formatters, locale } = usePhone()
 
   const markedDates = Object.fromEntries(
@@ -26,7 +26,7 @@ export function MonthCard({ month, today, selectedDate, daySummaries, onShowMont
 
   return (
     <Card isFlush style={styles.root}>
-      <View style={[styles.header, !isCramped && styles.row]}>
+      <View style={[styles.header, !isNarrowLayout && styles.row]}>
         <Text variant="heading" accessibilityLiveRegion="polite" style={styles.title}>
           {formatters.formatMonth(month)}
         </Text>

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { joinParts } from '../../../i18n/entryText'
 import { formatTimeSpan } from '../../../i18n/formatters'
 import { useGetSummaryQuery } from '../../../store/diary'
-import { useIsCramped } from '../../../styles'
+import { useIsNarrowLayout } from '../../../styles'
 import { Card, ListRow, Text } from '../../../ui'
 
 export function MonthSummary({ range }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const isCramped = useIsCramped()
+  const isNarrowLayout = useIsNarrowLayout()
   const { currentData: summary } = useGetSummaryQuery(range)
   if (!summary) return null
 
@@ -35,7 +35,7 @@ export function MonthSummary({ range }) {
         title={title}
         titleVariant="control"
         description={description}
-        trailing={isCramped ? undefined : link}
+        trailing={isNarrowLayout ? undefined : link}
         onPress={() => navigation.navigate('Patterns', { month: range.fromDate })}
       />
     </Card>

@@ -29,7 +29,7 @@ export function EntryDetail({ entry }) {
     )
   }
 
-  const share = includesNote =>
+  const handleShare = includesNote =>
     dispatch(shareEntry(entry.id, { includesAudio: hasAudio, includesNote }))
 
   function getSubtitle() {
@@ -49,7 +49,7 @@ export function EntryDetail({ entry }) {
             isLarge
             icon="share-variant-outline"
             label={t(recording && !hasAudio ? 'detail.shareNote' : 'detail.share')}
-            onPress={() => share(Boolean(note))}
+            onPress={() => handleShare(Boolean(note))}
           />
         )
       }
@@ -63,7 +63,11 @@ export function EntryDetail({ entry }) {
       {recording && <FactsCard recording={recording} />}
       <NoteCard entry={entry} />
       {hasAudio && note && (
-        <Button variant="text" label={t('detail.shareWithoutNote')} onPress={() => share(false)} />
+        <Button
+          variant="text"
+          label={t('detail.shareWithoutNote')}
+          onPress={() => handleShare(false)}
+        />
       )}
       {recording && <FileCard recording={recording} />}
     </Screen>

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { MAX_RANGE_DAYS } from '../../../export/exportRange'
 import { listCountLabels } from '../../../export/exportText'
-import { useIsCramped, useStyles } from '../../../styles'
+import { useIsNarrowLayout, useStyles } from '../../../styles'
 import { Card, Icon, Text } from '../../../ui'
 
 function describeContent(t, preview, rangeError) {
@@ -33,12 +33,12 @@ function describeContent(t, preview, rangeError) {
 export function CountCard({ preview, rangeError }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const isCramped = useIsCramped()
+  const isNarrowLayout = useIsNarrowLayout()
   const { icon, title, body } = describeContent(t, preview, rangeError)
 
   return (
     <Card aria-live="polite" style={styles.root}>
-      {!isCramped && (
+      {!isNarrowLayout && (
         <View style={[styles.page, rangeError && styles.invalidPage]}>
           <Icon name={icon} size={34} color={rangeError ? 'error' : 'primary'} />
         </View>

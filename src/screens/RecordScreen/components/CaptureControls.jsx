@@ -7,19 +7,19 @@ import { useDispatch, useSelector } from 'react-redux'
 import { formatTimeSpan } from '../../../i18n/formatters'
 import { AUTO_STOP_OPTIONS_MS, selectCapture, setAutoStop } from '../../../store/capture'
 import { ChoiceDialog, useFormatters } from '../../../ui'
-import { useIsShort } from '../useIsShort'
+import { useIsShortScreen } from '../useIsShortScreen'
 import { RecordButton } from './RecordButton'
 import { SideButton } from './SideButton'
 
 export function CaptureControls({ isUnavailable }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
-  const isShort = useIsShort()
+  const isShortScreen = useIsShortScreen()
   const { status, recordingId } = useSelector(selectCapture)
   const openNote = params => navigation.navigate('Note', { ...params, colorScheme: 'dark' })
 
   return (
-    <View style={[styles.root, !isShort && styles.spacious]}>
+    <View style={[styles.root, !isShortScreen && styles.spacious]}>
       {status === 'recording' ? (
         <SideButton
           icon="note-edit-outline"

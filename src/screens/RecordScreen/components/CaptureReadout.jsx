@@ -7,7 +7,7 @@ import { selectCapture } from '../../../store/capture'
 import { RECORDING_COLOR, useStyles } from '../../../styles'
 import { Dot, Text, useFormatters } from '../../../ui'
 import { useElapsedMs, useLevelSample } from '../../components'
-import { useIsShort } from '../useIsShort'
+import { useIsShortScreen } from '../useIsShortScreen'
 
 const NO_VALUE = '–'
 
@@ -64,7 +64,7 @@ function ReadoutValue({ text, isIdle }) {
       variant="numeral"
       color={isIdle ? 'secondaryText' : 'text'}
       maxFontSizeMultiplier={1.15}
-      style={useIsShort() && styles.shortValue}
+      style={useIsShortScreen() && styles.shortValue}
     >
       {text}
     </Text>

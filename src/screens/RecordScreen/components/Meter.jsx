@@ -4,7 +4,7 @@ import { View } from 'react-native'
 
 import { useStyles } from '../../../styles'
 import { Text } from '../../../ui'
-import { useIsShort } from '../useIsShort'
+import { useIsShortScreen } from '../useIsShortScreen'
 import { GAUGE_ASPECT_RATIO, Gauge } from './Gauge'
 import { MeterReading } from './MeterReading'
 import { useMeterValues } from './useMeterValues'
@@ -15,20 +15,20 @@ const MAXIMUM_GAUGE_WIDTH = 480
 export function Meter({ isVisible }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const isShort = useIsShort()
+  const isShortScreen = useIsShortScreen()
   const { level, heldLevel, recentLevels, scrollFraction } = useMeterValues(isVisible)
   const [area, setArea] = useState({ width: 0, height: 0 })
   const width = Math.min(area.width, area.height * GAUGE_ASPECT_RATIO, MAXIMUM_GAUGE_WIDTH)
 
   return (
-    <View style={[styles.root, isShort && styles.shortRoot]}>
+    <View style={[styles.root, isShortScreen && styles.shortRoot]}>
       <View style={styles.gaugeArea} onLayout={event => setArea(event.nativeEvent.layout)}>
         <View style={[styles.gauge, { width, height: width / GAUGE_ASPECT_RATIO }]}>
           <Gauge level={level} heldLevel={heldLevel} />
           {isVisible && <MeterReading gaugeWidth={width} />}
         </View>
       </View>
-      <View style={isShort ? styles.shortWaveform : styles.waveform}>
+      <View style={isShortScreen ? styles.shortWaveform : styles.waveform}>
         <Waveform recentLevels={recentLevels} scrollFraction={scrollFraction} />
       </View>
       <Text variant="caption" color="secondaryText" align="center" maxFontSizeMultiplier={1.3}>

@@ -9,40 +9,40 @@ import {
   startMeter
 } from '../../../store/capture'
 import { Card, EmptyState } from '../../../ui'
-import { useIsShort } from '../useIsShort'
+import { useIsShortScreen } from '../useIsShortScreen'
 import { Meter } from './Meter'
 
 // The reasons for which the meter cannot run, each with the thunk of its button.
-const OBSTACLES = {
+const UNAVAILABLE_STATES = {
   undetermined: { icon: 'microphone', createAction: requestMicrophone },
   blocked: { icon: 'microphone-off', createAction: openMicrophoneSettings },
   recorderFailed: { icon: 'microphone-question', createAction: startMeter }
 }
 
-function findObstacleName({ microphonePermission, recorderError, status }) {
+function findUnavailableReason({ microphonePermission, recorderError, status }) {
   if (status !== 'idle') return null
-  if (microphonePermission in OBSTACLES) return microphonePermission
+  if (microphonePermission in UNAVAILABLE_STATES) return microphonePermission
   return recorderError ? 'recorderFailed' : null
 }
 
 export function MeterPanel({ isVisible }) {
   const { t } = useTranslation()
   const dispatch = useDispatch()
-  const isShort = useIsShort()
-  const obstacleName = findObstacleName(useSelector(selectCapture))
-  const obstacle = OBSTACLES[obstacleName]
+  const isShortScreen = useIsShortScreen()
+  const unavailableReason = findUnavailableReason(useSelector(selectCapture))
+  const unavailableState = UNAVAILABLE_STATES[unavailableReason]
 
   return (
     <Card isFlush style={styles.root}>
-      {obstacle ? (
+      {unavailableState ? (
         <EmptyState
-          icon={isShort ? null : obstacle.icon}
-          title={t(`record.${obstacleName}.title`)}
-          message={t(`record.${obstacleName}.body`)}
+          icon={isShortScreen ? null : unavailableState.icon}
+          title={t(`record.${unavailableReason}.title`)}
+          message={t(`record.${unavailableReason}.body`)}
           actions={[
             {
-              label: t(`record.${obstacleName}.action`),
-              onPress: () => dispatch(obstacle.createAction())
+              label: t(`record.${unavailableReason}.action`),
+              onPress: () => dispatch(unavailableState.createAction())
             }
           ]}
         />

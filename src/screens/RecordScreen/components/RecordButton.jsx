@@ -5,14 +5,14 @@ import { useDispatch, useSelector } from 'react-redux'
 import { selectCapture, startRecording, stopRecording } from '../../../store/capture'
 import { RECORDING_COLOR, useStyles } from '../../../styles'
 import { Icon, Touchable } from '../../../ui'
-import { useIsShort } from '../useIsShort'
+import { useIsShortScreen } from '../useIsShortScreen'
 
 export function RecordButton({ disabled }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
   const dispatch = useDispatch()
   const { status } = useSelector(selectCapture)
-  const size = useIsShort() ? 68 : 96
+  const size = useIsShortScreen() ? 68 : 96
   const showsStop = status === 'recording' || status === 'stopping'
   const isBusy = status === 'starting' || status === 'stopping'
 

@@ -2,12 +2,12 @@ import { View } from 'react-native'
 
 import { useStyles } from '../../../styles'
 import { Icon, Text, Touchable } from '../../../ui'
-import { useIsShort } from '../useIsShort'
+import { useIsShortScreen } from '../useIsShortScreen'
 
 /** A round button with a caption, beside the record button. */
 export function SideButton({ icon, label, isActive, onPress }) {
   const styles = useStyles(createStyles)
-  const isShort = useIsShort()
+  const isShortScreen = useIsShortScreen()
   return (
     <Touchable
       aria-label={label}
@@ -15,7 +15,7 @@ export function SideButton({ icon, label, isActive, onPress }) {
       style={styles.root}
       contentStyle={styles.content}
     >
-      <View style={[styles.circle, isShort && styles.shortCircle, isActive && styles.active]}>
+      <View style={[styles.circle, isShortScreen && styles.shortCircle, isActive && styles.active]}>
         <Icon name={icon} size={22} />
       </View>
       <Text variant="label" align="center" maxFontSizeMultiplier={1.2}>

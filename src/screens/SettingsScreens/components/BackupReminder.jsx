@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { useGetBackupReminderQuery } from '../../../store/backup'
 import { selectPreferences, setPreferences } from '../../../store/preferences'
-import { useIsCramped, useStyles } from '../../../styles'
+import { useIsNarrowLayout, useStyles } from '../../../styles'
 import { createTimestamp } from '../../../tools/timestamps'
 import { Button, Card, IconButton, Text } from '../../../ui'
 
@@ -13,7 +13,7 @@ import { Button, Card, IconButton, Text } from '../../../ui'
 export function BackupReminder() {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const isCramped = useIsCramped()
+  const isNarrowLayout = useIsNarrowLayout()
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const { lastBackupAt, backupReminderDismissedAt: dismissedAt } = useSelector(selectPreferences)
@@ -22,8 +22,12 @@ export function BackupReminder() {
   if (!reminder) return null
 
   return (
-    <Card isFlush style={!isCramped && styles.row}>
-      <Text variant="small" color="secondaryText" style={[styles.text, !isCramped && styles.grow]}>
+    <Card isFlush style={!isNarrowLayout && styles.row}>
+      <Text
+        variant="small"
+        color="secondaryText"
+        style={[styles.text, !isNarrowLayout && styles.grow]}
+      >
         {t(reminder.isLowerBound ? 'backup.reminder.atLeast' : 'backup.reminder.title', {
           count: reminder.entryCount
         })}

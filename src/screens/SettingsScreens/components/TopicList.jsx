@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { useIsCramped, useStyles } from '../../../styles'
+import { useIsNarrowLayout, useStyles } from '../../../styles'
 import { Icon, Text } from '../../../ui'
 import { RowGroup } from './RowGroup'
 
@@ -9,12 +9,12 @@ import { RowGroup } from './RowGroup'
 export function TopicList({ keyPrefix, topicIcons }) {
   const { t } = useTranslation()
   const styles = useStyles(createStyles)
-  const isCramped = useIsCramped()
+  const isNarrowLayout = useIsNarrowLayout()
   return (
     <RowGroup>
       {Object.entries(topicIcons).map(([topic, icon]) => (
         <View key={topic} style={styles.topic}>
-          {!isCramped && (
+          {!isNarrowLayout && (
             <View style={styles.badge}>
               <Icon name={icon} size={22} color="onPrimaryContainer" />
             </View>

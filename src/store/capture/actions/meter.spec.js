@@ -5,7 +5,7 @@ let phone
 let samples
 
 const isMeterRunning = () => phone.device.microphone.capture?.fileName === null
-const subscribe = () => phone.store.dispatch(subscribeToLevels(sample => samples.push(sample)))
+const collectSamples = () => phone.store.dispatch(subscribeToLevels(sample => samples.push(sample)))
 
 beforeEach(async () => {
   phone = await launchPhone()
@@ -14,7 +14,7 @@ beforeEach(async () => {
 })
 
 it('emits idle levels without a position or a peak', async () => {
-  subscribe()
+  collectSamples()
   await phone.run(startMeter())
   await advanceTime(200)
 
@@ -34,13 +34,13 @@ it('gives a new subscriber the latest sample of a recording at once', async () =
   await phone.start()
   await advanceTime(300)
 
-  subscribe()
+  collectSamples()
 
   expect(samples).toEqual([{ level: 80, elapsedMs: 300, peakLevel: 100 }])
 })
 
 it('emits nothing to a listener that has unsubscribed', async () => {
-  subscribe()()
+  collectSamples()()
   await phone.run(startMeter())
   await advanceTime(200)
   expect(samples).toEqual([])

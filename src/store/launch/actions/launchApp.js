@@ -1,4 +1,4 @@
-import { removeBackupLeftovers } from '../../backup'
+import { removeStaleBackupFiles } from '../../backup'
 import { migrateDatabase } from '../../db/migrations'
 import { recoverRecordings } from '../../recordings'
 import { removeExpiredShares } from '../../sharing'
@@ -20,7 +20,7 @@ export function launchApp() {
 
     await Promise.all([
       dispatch(removeExpiredShares()),
-      dispatch(removeBackupLeftovers()),
+      dispatch(removeStaleBackupFiles()),
       dispatch(recoverRecordings())
     ])
   }

@@ -3,7 +3,7 @@ import { selectBackupState, selectRestoreState } from '../backupSlice'
 import { getStagingRoot, getUnfinishedRestoreMarker } from '../staging'
 
 /** Removes what a killed process staged, and tells the user if it was part-way through a restore. */
-export function removeBackupLeftovers() {
+export function removeStaleBackupFiles() {
   return async (dispatch, getState, { documentPicker, files }) => {
     // On Android the app can launch again in a process that is still working.
     const states = [selectBackupState(getState()), selectRestoreState(getState())]
