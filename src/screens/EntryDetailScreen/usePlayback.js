@@ -43,7 +43,7 @@ export function usePlayback({ id: recordingId, durationMs }) {
     }
 
     async function stopPlaying(controls) {
-      await controls?.stopPlaying()
+      await controls?.stop()
       return null
     }
 
